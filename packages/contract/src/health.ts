@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+import { endpoint } from './endpoint.ts';
+
+export const getHealth = endpoint({
+  method: 'get',
+  path: '/healthz',
+  summary: 'Whether the process is alive',
+  access: 'public',
+  response: v.object({ status: v.literal('ok') }),
+});
