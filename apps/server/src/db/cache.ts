@@ -1,0 +1,41 @@
+import { LRUCache } from 'lru-cache';
+import type { Changes, Topic } from './changes.ts';
+
+/** How far behind the database a cached value can ever be. */
+const MAX_LAG_MS = 1000;
+
+interface CacheOptions {
+  max: number;
+  /** The topic whose ids are this cache's keys: a change drops those entries. */
+  keyedBy?: Topic;
+  /** Topics of which any change drops every entry. */
+  clearedBy?: Topic[];
+}
+
+/** Returns the value kept for a key, or loads it once however many ask at the same time. */
+export type Cache<Value> = (key: string, load: () => Promise<Value>) => Promise<Value>;
+
+export function createCache<Value>(
+  changes: Changes,
+  { max, keyedBy, clearedBy = [] }: CacheOptions,
+): Cache<Value> {
+  // Holding the promise means that a change also drops a load which began before it.
+  const entries = new LRUCache<string, Promise<Value>>({ max });
+  for (const topic of clearedBy) changes.on(topic, () => entries.clear());
+  if (keyedBy) {
+    changes.on(keyedBy, (ids) => {
+      if (ids) for (const id of ids) entries.delete(id);
+      else entries.clear();
+    });
+  }
+
+  return async (key, load) => {
+    await changes.caughtUp(MAX_LAG_MS);
+    const kept = entries.get(key);
+    if (kept) return kept;
+    const loading = load();
+    entries.set(key, loading);
+    loading.catch(() => entries.delete(key));
+    return loading;
+  };
+}

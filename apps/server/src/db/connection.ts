@@ -1,0 +1,62 @@
+import pg from 'pg';
+import { ExplainedError } from '../explained-error.ts';
+import { type Changes, listenForChanges } from './changes.ts';
+import { createDatabase, type Database } from './database.ts';
+
+/** The API gives up on the database after this long, and answers 503. */
+export const REQUEST_TIMEOUT_MS = 5000;
+/** Jobs and operator commands may work through whole seasons. */
+export const BATCH_TIMEOUT_MS = 10 * 60_000;
+
+const UNDEFINED_TABLE = '42P01';
+
+export interface Connection {
+  db: Database;
+  changes: Changes;
+  close(): Promise<void>;
+}
+
+/** Connects to a migrated database, or explains why it cannot. */
+export async function connect(connectionString: string, timeoutMs: number): Promise<Connection> {
+  const config: pg.ClientConfig = {
+    connectionString,
+    connectionTimeoutMillis: REQUEST_TIMEOUT_MS,
+    statement_timeout: timeoutMs,
+    // The only limit that notices a network gone silent.
+    query_timeout: timeoutMs + 500,
+    // Frees the locks of a process that was cut off in mid-transaction.
+    idle_in_transaction_session_timeout: timeoutMs,
+  };
+  const pool = new pg.Pool(config);
+  // A connection that breaks is dropped from the pool, and any query on it rejects by itself.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  try {
+    await pool.query('select from "Setting" limit 0');
+  } catch (error) {
+    await pool.end();
+    throw error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE
+      ? new ExplainedError('The database has no tables yet. Run "npm run migrate" first.')
+      : unreachable(error);
+  }
+
+  const db = createDatabase(pool, timeoutMs);
+  const changes = listenForChanges(config);
+  return {
+    db,
+    changes,
+    async close() {
+      await Promise.all([db.close(), changes.close()]);
+      await pool.end();
+    },
+  };
+}
+
+export function unreachable(cause: unknown): ExplainedError {
+  const { message, code } = cause as NodeJS.ErrnoException;
+  return new ExplainedError(
+    `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL to a database that you can use.`,
+    { cause },
+  );
+}

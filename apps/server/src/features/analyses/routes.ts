@@ -1,0 +1,6 @@
+import type { Route } from '../../http/route.ts';
+import type { Services } from '../../services.ts';
+
+export function analysisRoutes(_services: Services): Route[] {
+  return [];
+}

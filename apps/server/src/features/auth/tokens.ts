@@ -1,0 +1,67 @@
+import { createSecretKey } from 'node:crypto';
+import type { Tokens } from '@fmp/contract/auth';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import type { Row } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
+
+const ACCESS_LIFETIME_MS = 15 * 60_000;
+
+type Use = 'access' | 'refresh';
+
+export interface Claims {
+  userId: string;
+  sessionId: string;
+  generation: number;
+  expiresAt: number;
+}
+
+export interface TokenSigner {
+  issue(session: Row<'Session'>): Promise<Tokens>;
+  /** Null for a token that is forged, expired or meant for the other use. */
+  verify(token: string, use: Use): Promise<Claims | null>;
+}
+
+export function createTokenSigner({
+  tokenSecret,
+  clock,
+}: Pick<Services, 'tokenSecret' | 'clock'>): TokenSigner {
+  const key = createSecretKey(tokenSecret, 'utf8');
+
+  function sign(session: Row<'Session'>, use: Use, expiresAt: Date): Promise<string> {
+    return new SignJWT({ sid: session.id, gen: session.generation })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setSubject(session.userId)
+      .setAudience(use)
+      .setExpirationTime(expiresAt)
+      .sign(key);
+  }
+
+  return {
+    async issue(session) {
+      const accessEndsAt = new Date(clock.now().getTime() + ACCESS_LIFETIME_MS);
+      return {
+        userId: session.userId,
+        accessToken: await sign(session, 'access', accessEndsAt),
+        refreshToken: await sign(session, 'refresh', session.expiresAt),
+      };
+    },
+    async verify(token, use) {
+      try {
+        const { payload } = await jwtVerify<{ sub: string; sid: string; gen: number; exp: number }>(
+          token,
+          key,
+          { algorithms: ['HS256'], audience: use, currentDate: clock.now() },
+        );
+        return {
+          userId: payload.sub,
+          sessionId: payload.sid,
+          generation: payload.gen,
+          expiresAt: payload.exp * 1000,
+        };
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return null;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { MatchStatus, Score } from '@fmp/contract/matches';
+import type { Odds } from '@fmp/contract/odds';
+import type { Pair } from '@fmp/contract/primitives';
+
+/** Where records come from. A key means something only within its source. */
+export interface Source {
+  name: string;
+  /** Where the two disagree, a feed beats a file. */
+  kind: 'feed' | 'file';
+  /** Invented data, which is never linked to anything real. */
+  sample: boolean;
+}
+
+export interface TeamRecord {
+  key: string;
+  name: string;
+}
+
+export interface LeagueRecord {
+  key: string;
+  name: string;
+  /** A code, as in the contract's `League`. */
+  country: string;
+}
+
+/** A match as any source describes it. What the source does not know is left out. */
+export interface MatchRecord {
+  /** The source's permanent id, if it has ids. */
+  key?: string;
+  league: LeagueRecord;
+  /** The year in which the season started. */
+  season: number;
+  home: TeamRecord;
+  away: TeamRecord;
+  kickoffAt: Date;
+  timeKnown: boolean;
+  /** The source's own date as YYYY-MM-DD, or kick-off's in UTC. */
+  date: string;
+  /** Left out when the source's code is unknown, which leaves a stored status alone. */
+  status?: MatchStatus;
+  minute?: number;
+  added?: number;
+  score: Score;
+  neutral?: boolean;
+  xg?: Pair;
+  shots?: Pair;
+  shotsOnTarget?: Pair;
+  redCards?: Pair;
+  /** The last reading before kick-off. */
+  odds?: Odds;
+}

@@ -1,0 +1,35 @@
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { Request, Response } from 'express';
+
+const MIN_BYTES_TO_COMPRESS = 1024;
+
+/** A polled endpoint's answer. Keep one, and it is serialised and compressed once for everybody. */
+export class PreparedReply<Value> {
+  readonly value: Value;
+  readonly #json: Buffer;
+  readonly #etag: string;
+  #compressed?: Promise<Buffer>;
+
+  constructor(value: Value) {
+    this.value = value;
+    this.#json = Buffer.from(JSON.stringify(value));
+    this.#etag = `W/"${hash('sha1', this.#json, 'base64url')}"`;
+  }
+
+  async send(request: Request, response: Response): Promise<void> {
+    response.setHeader('ETag', this.#etag);
+    if (request.headers['if-none-match'] === this.#etag) {
+      response.status(304).end();
+      return;
+    }
+    let body = this.#json;
+    if (body.length >= MIN_BYTES_TO_COMPRESS && request.acceptsEncodings('gzip')) {
+      this.#compressed ??= promisify(gzip)(body);
+      body = await this.#compressed;
+      response.setHeader('Content-Encoding', 'gzip');
+    }
+    response.setHeader('Content-Type', 'application/json; charset=utf-8').end(body);
+  }
+}

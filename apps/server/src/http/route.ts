@@ -1,0 +1,38 @@
+import type { Endpoint, ParsedRequestOf, ResponseOf } from '@fmp/contract/endpoint';
+import type { PlanId } from '@fmp/contract/plans';
+import type { Request } from 'express';
+import type { PreparedReply } from './prepared-reply.ts';
+
+export interface Caller {
+  userId: string;
+  plan: PlanId;
+  timeZone: string;
+}
+
+export type Authenticate = (authorization: string | undefined) => Promise<Caller>;
+
+/** Call `throwIfAborted` as a transaction's last line, so that nothing commits after a 503. */
+export type Deadline = Pick<AbortSignal, 'throwIfAborted'>;
+
+type Context<E extends Endpoint> = ParsedRequestOf<E> & {
+  caller: E['access'] extends 'user' ? Caller : undefined;
+  deadline: Deadline;
+  /** For callbacks whose signature covers the request as it was sent. */
+  request: Request;
+};
+
+type Reply<E extends Endpoint> = E extends { conditional: true }
+  ? PreparedReply<ResponseOf<E>>
+  : ResponseOf<E>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(context: object): unknown;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (context: Context<E>) => Reply<E> | Promise<Reply<E>>,
+): Route {
+  return { endpoint, handle };
+}

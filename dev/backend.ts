@@ -1,0 +1,37 @@
+import { connect, REQUEST_TIMEOUT_MS } from '@fmp/server/db/connection';
+import { startServer } from '@fmp/server/server';
+import type { Services } from '@fmp/server/services';
+import { createOutsideWorld, type OutsideWorld } from './stand-ins/outside-world.ts';
+
+/** Stand-ins let anybody in, so nothing of development listens beyond this machine. */
+export const LOOPBACK = '127.0.0.1';
+
+export interface Backend extends OutsideWorld {
+  url: string;
+  stop(): Promise<void>;
+}
+
+interface BackendOptions extends Pick<Services, 'clock' | 'log'> {
+  databaseUrl: string;
+  port: number;
+}
+
+/** The real API on a real database, with stand-ins for everything outside. */
+export async function startBackend({
+  databaseUrl,
+  port,
+  clock,
+  log,
+}: BackendOptions): Promise<Backend> {
+  const connection = await connect(databaseUrl, REQUEST_TIMEOUT_MS);
+  const world = await createOutsideWorld({ ...connection, clock, log });
+  const server = await startServer(world.services, { port, host: LOOPBACK });
+  return {
+    ...world,
+    url: `http://${LOOPBACK}:${server.port}`,
+    async stop() {
+      await server.stop();
+      await connection.close();
+    },
+  };
+}

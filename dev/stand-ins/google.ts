@@ -1,0 +1,31 @@
+import type { Clock } from '@fmp/server/ports/clock';
+import { exportJWK, generateKeyPair, type JSONWebKeySet, type JWTPayload, SignJWT } from 'jose';
+
+export const CLIENT_ID = 'stand-in.apps.example';
+
+/** Plays Google as an issuer: it really signs tokens, with a key that lasts as long as the process. */
+export interface GoogleStandIn {
+  publicKeys: JSONWebKeySet;
+  /** An ID token for our client, good for an hour, unless the claims say otherwise. */
+  sign(claims: JWTPayload): Promise<string>;
+}
+
+export async function createGoogleStandIn(clock: Clock): Promise<GoogleStandIn> {
+  const { publicKey, privateKey } = await generateKeyPair('RS256');
+  const header = { alg: 'RS256', kid: 'stand-in' };
+  return {
+    publicKeys: { keys: [{ ...(await exportJWK(publicKey)), ...header, use: 'sig' }] },
+    sign(claims) {
+      const iat = Math.floor(clock.now().getTime() / 1000);
+      return new SignJWT({
+        iss: 'https://accounts.google.com',
+        aud: CLIENT_ID,
+        iat,
+        exp: iat + 3600,
+        ...claims,
+      })
+        .setProtectedHeader(header)
+        .sign(privateKey);
+    },
+  };
+}
