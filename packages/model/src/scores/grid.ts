@@ -1,0 +1,31 @@
+import type { ResultChances } from '@fmp/contract/estimates';
+
+/** No grid is larger than this: at the highest goal rate, less than 1e-9 lies beyond it. */
+export const GRID_LIMIT = 32;
+
+/** The joint chances of two counts, row by row. */
+export interface Grid {
+  rows: number;
+  columns: number;
+  cells: number[];
+}
+
+export function emptyGrid(rows: number, columns: number): Grid {
+  return { rows, columns, cells: Array<number>(rows * columns).fill(0) };
+}
+
+/** 0 for a home win, 1 for a draw and 2 for an away win. */
+export function resultIndex(home: number, away: number): 0 | 1 | 2 {
+  if (home === away) return 1;
+  return home > away ? 0 : 2;
+}
+
+export function resultChances({ rows, columns, cells }: Grid): ResultChances {
+  const chances: ResultChances = [0, 0, 0];
+  for (let home = 0; home < rows; home++) {
+    for (let away = 0; away < columns; away++) {
+      chances[resultIndex(home, away)] += cells[home * columns + away] ?? 0;
+    }
+  }
+  return chances;
+}
