@@ -1,0 +1,58 @@
+import type { MatchEvent, Statistic } from '@fmp/contract/match-facts';
+import type { Pair, Side } from '@fmp/contract/primitives';
+import { isSendingOff, opponentOf, type Shot, type Spell } from './play.ts';
+
+/** In a minute, by the side on top and by the other. */
+const PASSES = { onTop: 7, under: 2 };
+const ACCURATE_PASSES = { onTop: 6.2, under: 1.1 };
+/** A shot worth less than this came from outside the box. */
+const BOX_XG = 0.028;
+
+const bySide = (figure: (side: Side) => number): Pair => [figure('home'), figure('away')];
+const percent = (part: number, whole: number): number => Math.round((100 * part) / (whole || 1));
+
+function countEvents(events: MatchEvent[], counts: (event: MatchEvent) => boolean): Pair {
+  return bySide((side) => events.filter((event) => event.side === side && counts(event)).length);
+}
+
+export function scoreOf(events: MatchEvent[]): Pair {
+  return countEvents(events, ({ type }) => type === 'goal');
+}
+
+/** The running totals of the play so far. */
+export function statisticsOf(spells: Spell[], events: MatchEvent[]): Record<Statistic, Pair> {
+  const endingsOf = (side: Side): Spell['ending'][] =>
+    spells.filter((spell) => spell.side === side).map(({ ending }) => ending);
+  const endings = { home: endingsOf('home'), away: endingsOf('away') };
+  const shots = {
+    home: endings.home.filter((ending) => typeof ending === 'object'),
+    away: endings.away.filter((ending) => typeof ending === 'object'),
+  };
+  const ended = (side: Side, how: Spell['ending']): number =>
+    endings[side].filter((ending) => ending === how).length;
+  const shot = (side: Side, how: Shot['outcome']): number =>
+    shots[side].filter(({ outcome }) => outcome === how).length;
+  const passes = (side: Side, { onTop, under } = PASSES): number =>
+    Math.round(endings[side].length * onTop + endings[opponentOf(side)].length * under);
+  const homePossession = percent(passes('home'), passes('home') + passes('away'));
+
+  return {
+    xg: bySide((side) => Math.round(100 * shots[side].reduce((sum, { xg }) => sum + xg, 0)) / 100),
+    possession: [homePossession, 100 - homePossession],
+    shots: bySide((side) => shots[side].length),
+    shotsOnTarget: bySide((side) => shot(side, 'goal') + shot(side, 'saved')),
+    shotsOffTarget: bySide((side) => shot(side, 'wide')),
+    shotsBlocked: bySide((side) => shot(side, 'blocked')),
+    shotsInsideBox: bySide((side) => shots[side].filter(({ xg }) => xg >= BOX_XG).length),
+    shotsOutsideBox: bySide((side) => shots[side].filter(({ xg }) => xg < BOX_XG).length),
+    corners: bySide((side) => ended(side, 'corner')),
+    saves: bySide((side) => shot(opponentOf(side), 'saved')),
+    passes: bySide(passes),
+    passesAccurate: bySide((side) => passes(side, ACCURATE_PASSES)),
+    passAccuracy: bySide((side) => percent(passes(side, ACCURATE_PASSES), passes(side))),
+    fouls: bySide((side) => ended(opponentOf(side), 'fouled')),
+    offsides: bySide((side) => ended(side, 'offside')),
+    yellowCards: countEvents(events, ({ type, detail }) => type === 'card' && detail !== 'red'),
+    redCards: countEvents(events, isSendingOff),
+  };
+}
