@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/8f911efdb602b84946d3b85e7552109b63f736cc2675f57721667bf3e01cfc8d/contract';
-import endContract from '../../snapshots/8f911efdb602b84946d3b85e7552109b63f736cc2675f57721667bf3e01cfc8d/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/90388b077fb4ffd1aa7adea70d79b2344ad7801b0de2eedf91a7a2a992fda819/contract';
+import endContract from '../../snapshots/90388b077fb4ffd1aa7adea70d79b2344ad7801b0de2eedf91a7a2a992fda819/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -172,6 +172,11 @@ export default class M extends Migration<never, End> {
         table: 'Match',
         columns: [
           col('added', 'int4', { codecRef: { codecId: 'pg/int4@1' } }),
+          col('authority', 'int4', {
+            notNull: true,
+            default: lit(0),
+            codecRef: { codecId: 'pg/int4@1' },
+          }),
           col('awayTeamId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('date', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
           col('etAway', 'int4', { codecRef: { codecId: 'pg/int4@1' } }),
@@ -332,6 +337,25 @@ export default class M extends Migration<never, End> {
       }),
       this.createTable({
         schema: 'public',
+        table: 'SourceKey',
+        columns: [
+          col('arrival', 'SERIAL', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('authority', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('key', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('kind', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('source', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('storedId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+        ],
+        constraints: [
+          primaryKey(['source', 'kind', 'key']),
+          checkExpression(
+            'SourceKey_kind_check_e1c0e758',
+            sql`"kind" IN ('league', 'team', 'match')`,
+          ),
+        ],
+      }),
+      this.createTable({
+        schema: 'public',
         table: 'Team',
         columns: [
           col('id', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
@@ -467,6 +491,12 @@ export default class M extends Migration<never, End> {
         table: 'Session',
         index: 'Session_userId_idx_a489d58a',
         columns: ['userId'],
+      }),
+      this.createIndex({
+        schema: 'public',
+        table: 'SourceKey',
+        index: 'SourceKey_storedId_idx_5a6a7636',
+        columns: ['storedId'],
       }),
       this.createIndex({
         schema: 'public',

@@ -46,6 +46,8 @@ model Match {
   minute       Int?
   added        Int?
   revision     Int         @default(1)
+  /// Who last set it: 0 a file, 1 a saved reply of the feed, 2 the live feed.
+  authority    Int         @default(0)
   nowHome      Int?
   nowAway      Int?
   htHome       Int?

@@ -9,16 +9,18 @@ export interface Source {
   kind: 'feed' | 'file';
   /** Invented data, which is never linked to anything real. */
   sample: boolean;
+  /** A feed's reply that was read from a file, and so may be of any age. */
+  saved?: true;
 }
 
 export interface TeamRecord {
   key: string;
   name: string;
+  /** Only its id was given, so it must be stored already. */
+  bare?: true;
 }
 
-export interface LeagueRecord {
-  key: string;
-  name: string;
+export interface LeagueRecord extends TeamRecord {
   /** A code, as in the contract's `League`. */
   country: string;
 }
@@ -48,4 +50,11 @@ export interface MatchRecord {
   redCards?: Pair;
   /** The last reading before kick-off. */
   odds?: Odds;
+}
+
+/** A record that need not name its league and clubs. */
+export interface KeyedMatch extends Omit<MatchRecord, 'league' | 'home' | 'away'> {
+  league: { key: string };
+  home: { key: string };
+  away: { key: string };
 }

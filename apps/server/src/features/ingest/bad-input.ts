@@ -1,0 +1,21 @@
+/** Why a file is refused, in words that follow its name and line. */
+export class BadInput extends Error {
+  readonly line?: number;
+
+  constructor(cause: string, line?: number) {
+    super(cause);
+    this.line = line;
+  }
+}
+
+/** Text from a file, made short and safe to print. */
+export function quoted(text: string): string {
+  const short = text.length > 40 ? `${text.slice(0, 40)}…` : text;
+  return `"${short.replace(/\p{Cc}/gu, '�')}"`;
+}
+
+/** The line that tells the operator why a file was refused. Any other failure is thrown on. */
+export function refusalOf(path: string, error: unknown): string {
+  if (!(error instanceof BadInput)) throw error;
+  return `${path}${error.line ? `, line ${error.line}` : ''}: ${error.message}`;
+}

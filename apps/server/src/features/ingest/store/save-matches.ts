@@ -1,0 +1,162 @@
+import { and, or } from '@prisma/orm-postgres/orm-client';
+import type { Database, Queries } from '../../../db/database.ts';
+import type { KeyedMatch, MatchRecord, Source } from '../match-record.ts';
+import { type Entry, keyOf, MatchBook } from '../rules/match-book.ts';
+import { dateSpan, pairingOf } from '../rules/same-match.ts';
+import { idsOfKeys, keysOf, newIds, rememberKeys } from './keys.ts';
+import { markForfeits } from './mark-forfeits.ts';
+import {
+  accountOf,
+  type Edit,
+  loadMatches,
+  type MatchRow,
+  rowOf,
+  writeMatches,
+} from './match-rows.ts';
+import { storeLeagues, storeTeams } from './names.ts';
+import { asSoleWriter, inBatches } from './writing.ts';
+
+export interface SavedMatch {
+  id: string;
+  outcome: 'added' | 'changed' | 'unchanged';
+}
+
+/** Stores the records' leagues and teams, and puts their stored ids in place of their keys. */
+async function withStoredIds(
+  q: Queries,
+  source: Source,
+  records: MatchRecord[],
+): Promise<KeyedMatch[]> {
+  const leagues = await storeLeagues(
+    q,
+    source,
+    records.map(({ league, season }) => ({ ...league, season })),
+  );
+  const teams = await storeTeams(
+    q,
+    source,
+    records.flatMap(({ home, away }) => [home, away]),
+  );
+  const stored = (ids: Map<string, string>, key: string) => ({ key: ids.get(key) ?? key });
+  return records.map((record) => ({
+    ...record,
+    league: stored(leagues, record.league.key),
+    home: stored(teams, record.home.key),
+    away: stored(teams, record.away.key),
+  }));
+}
+
+/** The stored matches that records with no known id could turn out to be. */
+async function loadCandidates(q: Queries, records: KeyedMatch[]): Promise<MatchRow[]> {
+  if (records.length === 0) return [];
+  const leagues = [...new Set(records.map(({ league }) => league.key))];
+  const seasons = [...new Set(records.map(({ season }) => season))];
+  const [first, last] = dateSpan(records, 1);
+  return q.orm.public.Match.where((row) => row.leagueId.in(leagues))
+    .where((row) => or(row.season.in(seasons), and(row.date.gte(first), row.date.lte(last))))
+    .all();
+}
+
+/** Works out what each record makes of the stored matches. Records of one match share an edit. */
+async function planEdits(q: Queries, source: Source, records: KeyedMatch[]): Promise<Edit[]> {
+  const known = await idsOfKeys(
+    q,
+    source,
+    'match',
+    records.flatMap((record) => keyOf(record) ?? []),
+  );
+  const candidates = await loadCandidates(
+    q,
+    records.filter(({ key }) => key === undefined || !known.has(key)),
+  );
+  if (records.some(({ key }) => key !== undefined)) {
+    for (const row of await keysOf(
+      q,
+      'match',
+      candidates.map(({ id }) => id),
+    )) {
+      if (row.source === source.name) known.set(row.key, row.storedId);
+    }
+  }
+  const rows = new Map(candidates.map((row) => [row.id, row]));
+  const notLoaded = [...known.values()].filter((id) => !rows.has(id));
+  for (const row of await loadMatches(q, notLoaded)) rows.set(row.id, row);
+
+  const book = new MatchBook();
+  const stored = new Map([...rows].map(([id, row]) => [id, book.add(accountOf(row))]));
+  for (const record of records) {
+    // A JSON record may use a stored id as its key.
+    const entry = stored.get(record.key ?? '');
+    if (record.key && entry && pairingOf(entry.match) === pairingOf(record)) {
+      book.rememberKey(source, record.key, entry);
+    }
+  }
+  for (const [key, id] of known) {
+    const entry = stored.get(id);
+    if (entry) book.rememberKey(source, key, entry);
+  }
+
+  const entries = book.enter(source, records);
+  const added = book.entries.slice(stored.size);
+  const seedOf = ({ match }: Entry) => match.key ?? `${pairingOf(match)}|${match.date}`;
+  const ids = await newIds(
+    q,
+    source,
+    'match',
+    new Map(added.map((entry) => [entry, seedOf(entry)])),
+  );
+  for (const [id, entry] of stored) ids.set(entry, id);
+
+  const edits = new Map<Entry, Edit>();
+  for (const [entry, id] of ids) {
+    const before = rows.get(id);
+    edits.set(entry, { before, after: rowOf(id, entry, before) });
+  }
+  const planned = entries.flatMap((entry) => edits.get(entry) ?? []);
+
+  const learnt = new Map<string, string>();
+  const keys = records.map(keyOf);
+  for (const [index, { after }] of planned.entries()) {
+    const key = keys[index];
+    if (key !== undefined && !known.has(key)) learnt.set(key, after.id);
+  }
+  await rememberKeys(q, source, 'match', learnt);
+  return planned;
+}
+
+/**
+ * Stores matches with their leagues and teams, all or none, and says what became of each record,
+ * in the records' order. A record that changes nothing writes nothing.
+ */
+export function saveMatches(
+  db: Database,
+  source: Source,
+  records: MatchRecord[],
+): Promise<SavedMatch[]> {
+  return asSoleWriter(db, (tx) =>
+    inBatches(records, async (batch): Promise<SavedMatch[]> => {
+      const edits = await planEdits(tx, source, await withStoredIds(tx, source, batch));
+      const written = await writeMatches(tx, [...new Set(edits)]);
+      await markForfeits(tx, written);
+      const untold = new Set(written);
+      return edits.map((edit) => {
+        const outcome = edit.before ? 'changed' : 'added';
+        return { id: edit.after.id, outcome: untold.delete(edit) ? outcome : 'unchanged' };
+      });
+    }),
+  );
+}
+
+type Amendment = Partial<Omit<KeyedMatch, 'key' | 'league' | 'home' | 'away'>>;
+
+/** Sets some fields of stored matches, by id, where there is no whole record to save. */
+export function amendMatches(db: Database, amendments: Map<string, Amendment>): Promise<void> {
+  return asSoleWriter(db, async (tx) => {
+    const edits = (await loadMatches(tx, amendments.keys())).map((before) => {
+      const { match, authority } = accountOf(before);
+      const amended = { match: { ...match, ...amendments.get(before.id) }, authority };
+      return { before, after: rowOf(before.id, amended, before) };
+    });
+    await markForfeits(tx, await writeMatches(tx, edits));
+  });
+}

@@ -1,0 +1,30 @@
+import type { Database, Transaction } from '../../../db/database.ts';
+
+/** Runs in a transaction that is the only one writing leagues, teams and matches. */
+export function asSoleWriter<Result>(
+  db: Database,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(
+      tx.raw.sql`select pg_advisory_xact_lock(hashtext('ingest'))`.affectedCount().build(),
+    );
+    return work(tx);
+  });
+}
+
+/** Keeps a statement well under PostgreSQL's 65,535 parameters. */
+const BATCH_SIZE = 5000;
+
+/** Works through a long list one batch after another, and joins the results. */
+export async function inBatches<Item, Result>(
+  items: Iterable<Item>,
+  work: (batch: Item[]) => PromiseLike<Result[]>,
+): Promise<Result[]> {
+  const all = [...items];
+  const results: Result[] = [];
+  for (let start = 0; start < all.length; start += BATCH_SIZE) {
+    for (const result of await work(all.slice(start, start + BATCH_SIZE))) results.push(result);
+  }
+  return results;
+}
