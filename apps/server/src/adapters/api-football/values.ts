@@ -15,6 +15,9 @@ export const Text = v.pipe(
 /** Goals, minutes and the like. */
 export const SmallCount = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(999));
 
+/** A season's tally, for which null stands for none. */
+export const Total = v.nullish(v.number(), 0);
+
 export const Year = v.pipe(v.number(), v.integer(), v.minValue(1850), v.maxValue(2099));
 
 /** A number that may come as text: `7`, "0.45" or "55%". */
