@@ -17,8 +17,8 @@ export interface Account<Match extends KeyedMatch = KeyedMatch> {
 }
 
 /** How far play has got. */
-function progress({ status, minute = 0, added = 0 }: KeyedMatch): number {
-  if (status === 'ft') return Number.POSITIVE_INFINITY;
+function progress({ status, score, minute = 0, added = 0 }: KeyedMatch): number {
+  if (status === 'ft') return score.ft ? Number.POSITIVE_INFINITY : Number.MAX_VALUE;
   if (status === 'ht') return 45.9;
   return status === 'live' ? minute + added / 100 : -1;
 }
@@ -55,7 +55,8 @@ function figuresFor(lead: KeyedMatch, other: KeyedMatch): Figures {
 }
 
 function completedScore({ status, score, minute }: KeyedMatch, other: Score): Score {
-  const ft = status === 'ft' ? (score.ft ?? other.ft) : score.ft;
+  // A finished match with only a running score is one whose result is in doubt.
+  const ft = score.ft ?? (status === 'ft' && !score.now ? other.ft : undefined);
   const agreed = status === 'ft' && String(ft) === String(other.ft) ? other : {};
   const et = score.et ?? agreed.et;
   const now = (status === 'ft' ? (et ?? ft) : undefined) ?? score.now ?? other.now;

@@ -1,10 +1,10 @@
 import { announce } from '../../../db/changes.ts';
-import type { Database, Queries } from '../../../db/database.ts';
+import type { Queries } from '../../../db/database.ts';
 import { BadInput } from '../bad-input.ts';
 import type { LeagueRecord, Source, TeamRecord } from '../match-record.ts';
 import { authorityOf } from '../rules/combine.ts';
 import { idsOfKeys, isSampleId, keysOf, newIds, rememberKeys } from './keys.ts';
-import { asSoleWriter, inBatches } from './writing.ts';
+import { asSoleWriter, inBatches, type Writable } from './writing.ts';
 
 interface Identified<Named, Stored> {
   record: Named;
@@ -107,7 +107,7 @@ export async function storeLeagues(
 
 /** Stores teams that a source names outside a match, and gives each key's stored id. */
 export function saveTeams(
-  db: Database,
+  db: Writable,
   source: Source,
   teams: TeamRecord[],
 ): Promise<Map<string, string>> {
@@ -116,7 +116,7 @@ export function saveTeams(
 
 /** Stores leagues that a source names outside a match, and gives each key's stored id. */
 export function saveLeagues(
-  db: Database,
+  db: Writable,
   source: Source,
   leagues: LeagueSeason[],
 ): Promise<Map<string, string>> {

@@ -1,5 +1,5 @@
 import { and, or } from '@prisma/orm-postgres/orm-client';
-import type { Database, Queries } from '../../../db/database.ts';
+import type { Queries } from '../../../db/database.ts';
 import type { KeyedMatch, MatchRecord, Source } from '../match-record.ts';
 import { type Entry, keyOf, MatchBook } from '../rules/match-book.ts';
 import { dateSpan, pairingOf } from '../rules/same-match.ts';
@@ -14,7 +14,7 @@ import {
   writeMatches,
 } from './match-rows.ts';
 import { storeLeagues, storeTeams } from './names.ts';
-import { asSoleWriter, inBatches } from './writing.ts';
+import { asSoleWriter, inBatches, type Writable } from './writing.ts';
 
 export interface SavedMatch {
   id: string;
@@ -129,7 +129,7 @@ async function planEdits(q: Queries, source: Source, records: KeyedMatch[]): Pro
  * in the records' order. A record that changes nothing writes nothing.
  */
 export function saveMatches(
-  db: Database,
+  db: Writable,
   source: Source,
   records: MatchRecord[],
 ): Promise<SavedMatch[]> {
@@ -150,7 +150,7 @@ export function saveMatches(
 type Amendment = Partial<Omit<KeyedMatch, 'key' | 'league' | 'home' | 'away'>>;
 
 /** Sets some fields of stored matches, by id, where there is no whole record to save. */
-export function amendMatches(db: Database, amendments: Map<string, Amendment>): Promise<void> {
+export function amendMatches(db: Writable, amendments: Map<string, Amendment>): Promise<void> {
   return asSoleWriter(db, async (tx) => {
     const edits = (await loadMatches(tx, amendments.keys())).map((before) => {
       const { match, authority } = accountOf(before);

@@ -1,8 +1,11 @@
 import type { Database, Transaction } from '../../../db/database.ts';
 
+/** The database, or a transaction that the write is to be part of. */
+export type Writable = Database | Transaction;
+
 /** Runs in a transaction that is the only one writing leagues, teams and matches. */
 export function asSoleWriter<Result>(
-  db: Database,
+  db: Writable,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
