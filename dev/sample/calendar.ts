@@ -1,5 +1,5 @@
 import { type Club, LEAGUES, type SampleLeague } from './leagues.ts';
-import { cyclic, randomFor } from './random.ts';
+import { cyclic, Random } from './random.ts';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -70,7 +70,7 @@ function pairings(clubs: Club[], round: number): Pick<Fixture, 'home' | 'away'>[
 
 /** In the order in which they are played. */
 export function fixturesOf(league: SampleLeague, season: number): Fixture[] {
-  const random = randomFor('fixtures', league.key, season);
+  const random = new Random('fixtures', league.key, season);
   const clubs = random.shuffle(league.clubs);
   const openingDay = firstDay(league, season) + REST_DAYS;
   const spareEvening = (openingDay + ROUNDS + 0.75) * DAY_MS;
@@ -82,7 +82,7 @@ export function fixturesOf(league: SampleLeague, season: number): Fixture[] {
       const extra = index >= SPREAD_MATCHES;
       const turn = extra ? random.integer(SPREAD_MATCHES / 2, SPREAD_MATCHES - 1) : index;
       const kickoff = kickoffOf(league, openingDay + round, turn);
-      const key = [league.key, season, fixtures.length].join('/');
+      const key = [league.key, season, fixtures.length].join('-');
       const fixture = { key, league, season, home, away, kickoff };
       const canWait = extra && freeOnSpareDay.has(home) && freeOnSpareDay.has(away);
       if (canWait && ROUNDS_WITH_POSTPONEMENT.includes(round)) {

@@ -2,7 +2,7 @@ import type { Stadium, Transfer } from '@fmp/contract/club-facts';
 import type { Position } from '@fmp/contract/match-facts';
 import { isoDate, seasonStart } from './calendar.ts';
 import { type Club, leagueByKey } from './leagues.ts';
-import { cyclic, randomFor } from './random.ts';
+import { cyclic, Random } from './random.ts';
 
 export interface Player {
   name: string;
@@ -36,18 +36,18 @@ const CLUBS_ABROAD = [
 /** A club's people in order of arrival. No surname comes round again within a squad. */
 function nameOf(club: Club, arrival: number): string {
   const { initials, stems, endings } = club.league.names;
-  const random = randomFor('surnames', club.key);
+  const random = new Random('surnames', club.key);
   // A step that shares no factor with the number of surnames visits each of them once.
   const index = random.integer(0, 999) + arrival * random.pick([7, 11, 13, 17, 19, 23, 29, 31]);
   const surname = cyclic(stems, index) + cyclic(endings, Math.floor(index / stems.length));
-  return `${randomFor('initial', club.key, arrival).pick(initials)}. ${surname}`;
+  return `${new Random('initial', club.key, arrival).pick(initials)}. ${surname}`;
 }
 
 /** Each signing takes the shirt of the longest-serving player, who leaves. */
 function signing(club: Club, arrival: number): Player {
   return {
     name: nameOf(club, arrival),
-    age: randomFor('age', club.key, arrival).integer(18, 35),
+    age: new Random('age', club.key, arrival).integer(18, 35),
     ...cyclic(SHIRTS, arrival + club.town.length),
   };
 }
@@ -69,7 +69,7 @@ export function transfersOf(club: Club, season: number): Transfer[] {
   const league = leagueByKey(club.league.key);
   return latestArrivals(season, SIGNINGS_PER_SEASON * SEASONS_OF_TRANSFERS).flatMap((arrival) =>
     (['in', 'out'] as const).map((direction): Transfer => {
-      const random = randomFor('transfer', club.key, arrival, direction);
+      const random = new Random('transfer', club.key, arrival, direction);
       const kind = random.pick(['transfer', 'transfer', 'free', 'loan'] as const);
       const amount = random.integer(2, 90) * 100_000;
       return {
@@ -85,7 +85,7 @@ export function transfersOf(club: Club, season: number): Transfer[] {
 }
 
 export function stadiumOf({ key, town, league }: Club): Stadium {
-  const random = randomFor('stadium', key);
+  const random = new Random('stadium', key);
   const { stems, endings } = league.names;
   return {
     name: league.stadium(town),

@@ -131,7 +131,7 @@ export function playMatch(
       return 'fouled';
     }
     if (random.chance(0.1)) {
-      if (random.chance(0.05)) scoreFromOffside(side);
+      if (random.chance(0.09)) scoreFromOffside(side);
       return 'offside';
     }
     if (random.chance(0.002)) {

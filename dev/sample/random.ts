@@ -1,46 +1,56 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plusFromState } from 'pure-rand/generator/xoroshiro128plus';
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
-const SEED = 1;
-
-export interface Random {
-  between(min: number, max: number): number;
-  /** Both ends included. */
-  integer(min: number, max: number): number;
-  chance(probability: number): boolean;
-  pick<Item>(items: readonly Item[], weight?: (item: Item) => number): Item;
-  shuffle<Item>(items: readonly Item[]): Item[];
-}
+const SEED = 3;
 
 /** Each subject has a stream of its own, so the order in which things are asked for changes nothing. */
-export function randomFor(...subject: (string | number)[]): Random {
-  const hash = createHash('sha256')
-    .update([SEED, ...subject].join('/'))
-    .digest();
-  const generator = xoroshiro128plusFromState([0, 4, 8, 12].map((at) => hash.readInt32LE(at)));
-  const next = (): number => uniformFloat32(generator);
-  return {
-    between: (min, max) => min + (max - min) * next(),
-    integer: (min, max) => uniformInt(generator, min, max),
-    chance: (probability) => next() < probability,
-    pick(items, weight = () => 1) {
-      let left = next() * items.reduce((total, item) => total + weight(item), 0);
-      return cyclic(
-        items,
-        items.findIndex((item) => {
-          left -= weight(item);
-          return left < 0;
-        }),
-      );
-    },
-    shuffle: (items) =>
-      items
-        .map((item) => ({ item, order: next() }))
-        .sort((a, b) => a.order - b.order)
-        .map(({ item }) => item),
-  };
+export class Random {
+  private readonly generator: RandomGenerator;
+
+  constructor(...subject: (string | number)[]) {
+    const digest = hash('sha256', [SEED, ...subject].join('/'), 'buffer');
+    this.generator = xoroshiro128plusFromState([0, 4, 8, 12].map((at) => digest.readInt32LE(at)));
+  }
+
+  between(min: number, max: number): number {
+    return min + (max - min) * uniformFloat32(this.generator);
+  }
+
+  /** Both ends included. */
+  integer(min: number, max: number): number {
+    return uniformInt(this.generator, min, max);
+  }
+
+  chance(probability: number): boolean {
+    return uniformFloat32(this.generator) < probability;
+  }
+
+  pick<Item>(items: readonly Item[]): Item {
+    return cyclic(items, this.integer(0, items.length - 1));
+  }
+
+  pickWeighted<Item>(items: readonly Item[], weight: (item: Item) => number): Item {
+    let left = this.between(
+      0,
+      items.reduce((total, item) => total + weight(item), 0),
+    );
+    const index = items.findIndex((item) => {
+      left -= weight(item);
+      return left < 0;
+    });
+    return cyclic(items, index);
+  }
+
+  /** An item whose handicap is 1 above another's always comes after it. */
+  shuffle<Item>(items: readonly Item[], handicap?: (item: Item) => number): Item[] {
+    return items
+      .map((item) => ({ item, order: this.between(0, 1) + (handicap?.(item) ?? 0) }))
+      .sort((a, b) => a.order - b.order)
+      .map(({ item }) => item);
+  }
 }
 
 /** The item at an index that wraps around in both directions. */

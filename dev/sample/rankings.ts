@@ -5,7 +5,7 @@ import { SIDES } from '@fmp/contract/primitives';
 import type { Feed } from '@fmp/server/ports/feed';
 import { squadOf } from './clubs.ts';
 import { type Club, leagueByKey, type SampleLeague, teamRecord } from './leagues.ts';
-import { randomFor } from './random.ts';
+import { Random } from './random.ts';
 import { eventsAt, hasEnded } from './report.ts';
 import { matchesOf } from './season.ts';
 import type { Selection } from './selection.ts';
@@ -78,7 +78,7 @@ export function playerRatingsOf(club: Club, season: number, now: number): Player
     .flatMap(({ name, position }) => {
       const played = results.filter(
         ({ lineup, events }) =>
-          lineup.starters.some((starter) => starter.name === name) ||
+          lineup.rows.flat().some((starter) => starter.name === name) ||
           events.some(({ type, player }) => type === 'sub' && player === name),
       );
       if (played.length === 0) return [];
@@ -86,7 +86,7 @@ export function playerRatingsOf(club: Club, season: number, now: number): Player
       const assists = allGoals.filter(({ otherPlayer }) => otherPlayer === name).length;
       const margin = played.reduce((sum, { scored, conceded }) => sum + scored - conceded, 0);
       const merit = (goals + 0.6 * assists + 0.2 * margin) / played.length;
-      const talent = randomFor('talent', club.key, name).between(6.4, 7);
+      const talent = new Random('talent', club.key, name).between(6.4, 7);
       const rating = Math.min(10, Math.round(100 * (talent + merit)) / 100);
       return { name, position, rating, appearances: played.length, goals, assists };
     })

@@ -1,10 +1,12 @@
 import type { MatchEvent } from '@fmp/contract/match-facts';
 import type { FeedMatch } from '@fmp/server/ports/feed';
 import { DAY_MS, isoDate, MINUTE_MS } from './calendar.ts';
+import { coachOf } from './clubs.ts';
 import { leagueRecord, teamRecord } from './leagues.ts';
 import { matchMinute } from './match-clock.ts';
 import type { Play } from './play.ts';
 import type { SampleMatch } from './season.ts';
+import { teamSheet } from './selection.ts';
 import { scoreOf, statisticsOf } from './statistics.ts';
 
 /** How long before kick-off each becomes known. */
@@ -75,7 +77,11 @@ export function summaryOf(match: SampleMatch, now: number): FeedMatch {
 export function reportOf(match: SampleMatch, now: number): FeedMatch {
   const summary = summaryOf(match, now);
   if (match.league.scoresOnly || now < match.kickoff - NOTICE_MS.lineups) return summary;
-  const { lineups, play, blackout } = match;
+  const { play, blackout } = match;
+  const lineups = {
+    home: teamSheet(match.lineups.home, coachOf(match.home)),
+    away: teamSheet(match.lineups.away, coachOf(match.away)),
+  };
   const minutes = minutesIn(match, now);
   if (minutes < 0) return { ...summary, lineups };
   const events = eventsAt(play, minutes);

@@ -3,10 +3,10 @@ import type { Odds } from '@fmp/contract/odds';
 import { SIDES, type Side } from '@fmp/contract/primitives';
 import { LRUCache } from 'lru-cache';
 import { type Fixture, fixturesOf } from './calendar.ts';
-import { coachOf, type Player, squadOf } from './clubs.ts';
+import { type Player, squadOf } from './clubs.ts';
 import { type Club, leagueByKey, type SampleLeague } from './leagues.ts';
 import { isSendingOff, type Play, playMatch } from './play.ts';
-import { type Random, randomFor } from './random.ts';
+import { Random } from './random.ts';
 import { isOutfield, type Selection, selectTeam } from './selection.ts';
 import { expectedGoals, oddsOf } from './strength.ts';
 
@@ -24,7 +24,6 @@ export interface SampleMatch extends Fixture {
 
 /** What a club carries from one match to the next. */
 interface DressingRoom {
-  coach: string;
   squad: Player[];
   out: { player: string; reason: Absence['reason']; matchesLeft: number }[];
 }
@@ -50,9 +49,11 @@ function afterMatch(room: DressingRoom, sentOff: string[], random: Random): void
 }
 
 function playFixture(fixture: Fixture, rooms: Record<Side, DressingRoom>): SampleMatch {
-  const random = randomFor('match', fixture.key);
-  const select = (room: DressingRoom): Selection => selectTeam(available(room), room.coach, random);
-  const lineups = { home: select(rooms.home), away: select(rooms.away) };
+  const random = new Random('match', fixture.key);
+  const lineups = {
+    home: selectTeam(available(rooms.home), random),
+    away: selectTeam(available(rooms.away), random),
+  };
   const absences = SIDES.flatMap((side) =>
     rooms[side].out.map(({ player, reason, matchesLeft }) => ({
       side,
@@ -76,7 +77,7 @@ function playFixture(fixture: Fixture, rooms: Record<Side, DressingRoom>): Sampl
 function playSeason(league: SampleLeague, season: number): SampleMatch[] {
   const rooms = new Map<Club, DressingRoom>();
   function roomOf(club: Club): DressingRoom {
-    const room = rooms.get(club) ?? { coach: coachOf(club), squad: squadOf(club, season), out: [] };
+    const room = rooms.get(club) ?? { squad: squadOf(club, season), out: [] };
     rooms.set(club, room);
     return room;
   }
@@ -89,14 +90,14 @@ const played = new LRUCache<string, SampleMatch[]>({ max: 30 });
 
 /** A whole season with its future, in order of kick-off. */
 export function matchesOf(league: SampleLeague, season: number): SampleMatch[] {
-  const key = `${league.key}/${season}`;
+  const key = `${league.key}-${season}`;
   const matches = played.get(key) ?? playSeason(league, season);
   played.set(key, matches);
   return matches;
 }
 
 export function matchByKey(key: string): SampleMatch {
-  const [league = '', season] = key.split('/');
+  const [league = '', season] = key.split('-');
   const found = matchesOf(leagueByKey(league), Number(season)).find((match) => match.key === key);
   if (!found) throw new RangeError(`The sample world has no "${key}"`);
   return found;

@@ -1,18 +1,18 @@
 import type { Odds } from '@fmp/contract/odds';
 import type { Side } from '@fmp/contract/primitives';
+import { poisson } from '@fmp/model/scores/distribution';
 import type { Fixture } from './calendar.ts';
 import type { Club } from './leagues.ts';
-import { randomFor } from './random.ts';
+import { Random } from './random.ts';
 
 const HOME_ADVANTAGE = 0.12;
 const MARGIN = 1.05;
-const MOST_GOALS = 12;
 
 /** On a log scale. It is the truth that the model has to find, and the feed never tells it. */
 function strength(club: Club, season: number, part: 'attack' | 'defence'): number {
-  const stature = randomFor('stature', club.key).between(-0.28, 0.28);
-  const style = randomFor('style', club.key, part).between(-0.12, 0.12);
-  const form = randomFor('form', club.key, part, season).between(-0.08, 0.08);
+  const stature = new Random('stature', club.key).between(-0.28, 0.28);
+  const style = new Random('style', club.key, part).between(-0.12, 0.12);
+  const form = new Random('form', club.key, part, season).between(-0.08, 0.08);
   return stature + style + form;
 }
 
@@ -23,17 +23,9 @@ export function expectedGoals({ league, season, home, away }: Fixture): Record<S
   return { home: rate(home, away, HOME_ADVANTAGE), away: rate(away, home, -HOME_ADVANTAGE) };
 }
 
-function poisson(rate: number): number[] {
-  const chances = [Math.exp(-rate)];
-  for (let goals = 1; goals <= MOST_GOALS; goals++) {
-    chances.push(((chances.at(-1) ?? 0) * rate) / goals);
-  }
-  return chances;
-}
-
 /** From a bookmaker who knows the strengths almost exactly. */
 export function oddsOf(fixture: Fixture): Odds {
-  const random = randomFor('odds', fixture.key);
+  const random = new Random('odds', fixture.key);
   const rates = expectedGoals(fixture);
   const home = poisson(rates.home * random.between(0.93, 1.07));
   const away = poisson(rates.away * random.between(0.93, 1.07));

@@ -16,19 +16,20 @@ export interface TeamInPlay {
   substitute(): { player: string; otherPlayer: string } | undefined;
 }
 
-export function teamInPlay({ starters, substitutes }: Selection, random: Random): TeamInPlay {
-  let pitch: Player[] = starters;
-  let bench: Player[] = substitutes.filter(isOutfield);
+export function teamInPlay(selection: Selection, random: Random): TeamInPlay {
+  const starters = selection.rows.flat();
+  let pitch = starters;
+  let bench = selection.bench.filter(isOutfield);
   const booked = new Set<Player>();
 
   return {
     someoneTo: (action, except) =>
-      random.pick(pitch, ({ name, position }) =>
+      random.pickWeighted(pitch, ({ name, position }) =>
         name === except ? 0 : LIKELIHOOD[action][position],
       ).name,
 
     book() {
-      const offender = random.pick(
+      const offender = random.pickWeighted(
         pitch,
         (player) => LIKELIHOOD.defend[player.position] * (booked.has(player) ? 0.2 : 1),
       );
