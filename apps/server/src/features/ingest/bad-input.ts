@@ -9,13 +9,17 @@ export class BadInput extends Error {
 }
 
 /** Text from a file, made short and safe to print. */
+export function printable(text: string, maxLength = 300): string {
+  const short = text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
+  return short.replace(/\p{Cc}/gu, '�');
+}
+
 export function quoted(text: string): string {
-  const short = text.length > 40 ? `${text.slice(0, 40)}…` : text;
-  return `"${short.replace(/\p{Cc}/gu, '�')}"`;
+  return `"${printable(text, 40)}"`;
 }
 
 /** The line that tells the operator why a file was refused. Any other failure is thrown on. */
 export function refusalOf(path: string, error: unknown): string {
   if (!(error instanceof BadInput)) throw error;
-  return `${path}${error.line ? `, line ${error.line}` : ''}: ${error.message}`;
+  return `${path}${error.line ? `, line ${error.line}` : ''}: ${printable(error.message)}`;
 }

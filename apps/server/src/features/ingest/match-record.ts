@@ -11,6 +11,8 @@ export interface Source {
   sample: boolean;
   /** A feed's reply that was read from a file, and so may be of any age. */
   saved?: true;
+  /** Its keys are ids: those of stored records, or those that new ones should get. */
+  keysAreIds?: true;
 }
 
 export interface TeamRecord {

@@ -1,6 +1,7 @@
 import type { Odds } from '@fmp/contract/odds';
 import type { Pair } from '@fmp/contract/primitives';
 import { BadInput, quoted } from '../bad-input.ts';
+import { MAX_COUNT } from './match-file.ts';
 
 /** Each field's headings in the two layouts, and in older seasons. */
 const HEADINGS = {
@@ -34,7 +35,6 @@ const BOOKS = [
 
 /** How spreadsheets and databases write a missing value. */
 const BLANK = /^(?:[-–—?]|#?n\/?a|nan|null|none|\\N|)$/i;
-const MAX_COUNT = 99;
 
 /** A column's place in the row, or -1 if the file lacks it. */
 type Column = number;

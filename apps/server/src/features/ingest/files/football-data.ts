@@ -5,13 +5,12 @@ import type { LeagueRecord, MatchRecord, Source, TeamRecord } from '../match-rec
 import { type Day, readDay, readSeason, readTime, seasonOn, ukKickoff } from './calendar.ts';
 import { type Columns, cell, findColumns, readOdds, readPair } from './columns.ts';
 import { leagueOfDivision } from './divisions.ts';
-import type { MatchFile, ReadOptions } from './match-file.ts';
+import { MAX_NAME_LENGTH, type MatchFile, type ReadOptions } from './match-file.ts';
 
 const SOURCE: Source = { name: 'football-data', kind: 'file', sample: false };
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A title or notes may stand above the header. */
 const HEADER_WITHIN_LINES = 20;
-const MAX_NAME_LENGTH = 100;
 
 /** A file repeats a few names and dates thousands of times, so each is read once. */
 function once<Value>(read: (text: string) => Value, seen = new Map<string, Value>()) {

@@ -1,5 +1,9 @@
 import type { LeagueRecord, MatchRecord, Source, TeamRecord } from '../match-record.ts';
 
+export const MAX_NAME_LENGTH = 100;
+/** Of goals, shots or cards for one side. */
+export const MAX_COUNT = 99;
+
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 
 export interface ReadOptions {

@@ -54,6 +54,8 @@ export async function readMatchFile(path: string, options: ReadOptions = {}): Pr
   if (start === 'PK\x03\x04') {
     throw new BadInput('it is a workbook or a zip archive. Save it as CSV, or unpack it.');
   }
+  // Loaded only now, so that reading CSV files does not wait for its libraries.
+  if (/^[[{]/.test(start)) return (await import('./json.ts')).readJson(text);
   return readFootballData(text, options);
 }
 

@@ -1,5 +1,5 @@
-import type { KeyedMatch, Source } from '../match-record.ts';
-import { type Account, authorityOf, combine } from './combine.ts';
+import type { KeyedMatch } from '../match-record.ts';
+import { type Account, combine } from './combine.ts';
 import { findMoved, isUnplayed, pairingOf, withinADay } from './same-match.ts';
 
 const FIXTURE_MARK = '@';
@@ -10,9 +10,13 @@ export function keyOf(record: KeyedMatch): string | undefined {
   return `${FIXTURE_MARK}${record.date}|${pairingOf(record)}`;
 }
 
+export function isFixtureKey(key: string): boolean {
+  return key.startsWith(FIXTURE_MARK);
+}
+
 export interface Entry<Match extends KeyedMatch = KeyedMatch> extends Account<Match> {
-  /** The source that has an id for this match. Its other ids are other matches. */
-  identifiedBy?: string;
+  /** The sources that have an id for this match. Their other ids are other matches. */
+  identifiedBy?: Set<string>;
 }
 
 /** Matches in memory, each held once however many records describe it. */
@@ -28,18 +32,17 @@ export class MatchBook<Match extends KeyedMatch = KeyedMatch> {
     return entry;
   }
 
-  rememberKey(source: Source, key: string, entry: Entry<Match>): void {
-    this.#byKey.set(`${source.name} ${key}`, entry);
-    if (!key.startsWith(FIXTURE_MARK)) entry.identifiedBy = source.name;
+  rememberKey(source: string, key: string | undefined, entry: Entry<Match> | undefined): void {
+    if (key === undefined || !entry) return;
+    this.#byKey.set(`${source} ${key}`, entry);
+    if (!isFixtureKey(key)) entry.identifiedBy = new Set(entry.identifiedBy).add(source);
   }
 
   /** Enters the records of one file or reply, and gives each one's entry. */
-  enter(source: Source, records: Match[]): Entry<Match>[] {
-    const authority = authorityOf(source);
+  enter(source: string, authority: number, records: Match[]): Entry<Match>[] {
     const listed = new Set<Entry<Match>>();
     const settle = (record: Match, entry: Entry<Match>): Entry<Match> => {
-      const key = keyOf(record);
-      if (key !== undefined) this.rememberKey(source, key, entry);
+      this.rememberKey(source, keyOf(record), entry);
       listed.add(entry);
       return entry;
     };
@@ -48,11 +51,11 @@ export class MatchBook<Match extends KeyedMatch = KeyedMatch> {
     const open = (record: Match, meetings: Entry<Match>[]): Entry<Match>[] =>
       record.key === undefined
         ? meetings
-        : meetings.filter((entry) => entry.identifiedBy !== source.name);
+        : meetings.filter((entry) => !entry.identifiedBy?.has(source));
 
     const recognise = (record: Match, meetings: Entry<Match>[]): Entry<Match> | undefined => {
       const key = keyOf(record);
-      const keyed = key === undefined ? undefined : this.#byKey.get(`${source.name} ${key}`);
+      const keyed = key === undefined ? undefined : this.#byKey.get(`${source} ${key}`);
       if (keyed && record.key !== undefined) return update(record, keyed);
       const sameDay = open(record, meetings).find(({ match }) => withinADay(match, record));
       // A fixture's row from before it moved has nothing to add.

@@ -7,7 +7,7 @@ export function dayNumber(date: string): number {
 }
 
 /** The first and last dates of some matches, widened by a margin on each side. */
-export function dateSpan(matches: KeyedMatch[], marginDays = 0): [string, string] {
+export function dateSpan(matches: { date: string }[], marginDays: number): [string, string] {
   const days = matches.map(({ date }) => dayNumber(date));
   const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
   return [

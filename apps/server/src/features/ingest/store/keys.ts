@@ -6,7 +6,7 @@ import type { Source } from '../match-record.ts';
 import { authorityOf } from '../rules/combine.ts';
 import { inBatches } from './writing.ts';
 
-export type Kind = Row<'SourceKey'>['kind'];
+type Kind = Row<'SourceKey'>['kind'];
 
 /** A source's keys as stored ids. A key that is not stored is left out. */
 export async function idsOfKeys(
@@ -68,25 +68,36 @@ export function isSampleId(id: string): boolean {
 
 function proposedId(source: Source, kind: Kind, key: string, attempt: number): string {
   const prefix = `${source.sample ? 's' : ''}${kind.charAt(0)}_`;
-  const needsPrefix = source.sample || /^\d+$/.test(key);
-  const readable = needsPrefix ? prefix + key.replace(/^[ltm]_/, '') : key;
+  const readable = source.keysAreIds ? key : prefix + key.replace(/^[ltm]_/, '');
   const usable = v.is(Id, readable) && isSampleId(readable) === source.sample;
   if (attempt === 0 && usable) return readable;
   return prefix + hash('sha1', `${source.name} ${key} ${attempt}`).slice(0, 8);
 }
 
 const MODELS = { league: 'League', team: 'Team', match: 'Match' } as const;
+type Teams = Queries['orm']['public']['Team'];
 
-/** Those of these ids that are in use. */
-export async function takenIds(q: Queries, kind: Kind, ids: string[]): Promise<string[]> {
-  // All three models have the one column that is read.
-  const rows = q.orm.public[MODELS[kind]] as Queries['orm']['public']['Team'];
-  const taken = await inBatches(ids, (batch) =>
-    rows
-      .select('id')
+/** Leagues or teams, by the columns that they share. */
+export function namedRows(q: Queries, kind: 'league' | 'team'): Teams {
+  return q.orm.public[MODELS[kind]] as Teams;
+}
+
+export async function loadNames(
+  q: Queries,
+  kind: 'league' | 'team',
+  ids: string[],
+): Promise<Map<string, string>> {
+  const rows = await inBatches(new Set(ids), (batch) =>
+    namedRows(q, kind)
       .where((row) => row.id.in(batch))
       .all(),
   );
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+async function takenIds(q: Queries, kind: Kind, ids: string[]): Promise<string[]> {
+  const rows = (q.orm.public[MODELS[kind]] as Teams).select('id');
+  const taken = await inBatches(ids, (batch) => rows.where((row) => row.id.in(batch)).all());
   return taken.map(({ id }) => id);
 }
 

@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Odds } from '@fmp/contract/odds';
+import { and, or } from '@prisma/orm-postgres/orm-client';
 import { announce } from '../../../db/changes.ts';
 import type { Queries, Row } from '../../../db/database.ts';
 import { pair } from '../../matches/match-view.ts';
+import type { KeyedMatch } from '../match-record.ts';
 import type { Account } from '../rules/combine.ts';
+import { dateSpan } from '../rules/same-match.ts';
 import { inBatches } from './writing.ts';
 
 export type MatchRow = Row<'Match'>;
@@ -12,6 +15,17 @@ export function loadMatches(q: Queries, ids: Iterable<string>): Promise<MatchRow
   return inBatches(new Set(ids), (batch) =>
     q.orm.public.Match.where((row) => row.id.in(batch)).all(),
   );
+}
+
+/** The stored matches that records with no known id could turn out to be. */
+export async function loadCandidates(q: Queries, records: KeyedMatch[]): Promise<MatchRow[]> {
+  if (records.length === 0) return [];
+  const leagues = [...new Set(records.map(({ league }) => league.key))];
+  const seasons = [...new Set(records.map(({ season }) => season))];
+  const [first, last] = dateSpan(records, 1);
+  return q.orm.public.Match.where((row) => row.leagueId.in(leagues))
+    .where((row) => or(row.season.in(seasons), and(row.date.gte(first), row.date.lte(last))))
+    .all();
 }
 
 /** A stored match in the shape of a record, with stored ids for keys. */

@@ -30,8 +30,7 @@ async function identify<Named extends TeamRecord, Stored extends { id: string; n
   const ids = new Map<Named, string>();
   const missing = new Map<Named, string>();
   for (const [key, record] of byKey) {
-    // A JSON record may use a stored id as its key.
-    const namesake = isSampleId(key) || source.sample ? undefined : rows.get(key);
+    const namesake = source.keysAreIds && !isSampleId(key) ? rows.get(key) : undefined;
     const id =
       known.get(key) ?? (record.bare || namesake?.name === record.name ? namesake?.id : undefined);
     if (id) ids.set(record, id);

@@ -1,16 +1,18 @@
-import { and, or } from '@prisma/orm-postgres/orm-client';
 import type { Queries } from '../../../db/database.ts';
+import { linkSources } from '../links/link-sources.ts';
 import type { KeyedMatch, MatchRecord, Source } from '../match-record.ts';
+import { authorityOf } from '../rules/combine.ts';
 import { type Entry, keyOf, MatchBook } from '../rules/match-book.ts';
-import { dateSpan, pairingOf } from '../rules/same-match.ts';
+import { pairingOf } from '../rules/same-match.ts';
 import { idsOfKeys, keysOf, newIds, rememberKeys } from './keys.ts';
 import { markForfeits } from './mark-forfeits.ts';
 import {
   accountOf,
   type Edit,
+  loadCandidates,
   loadMatches,
-  type MatchRow,
   rowOf,
+  touchesRatings,
   writeMatches,
 } from './match-rows.ts';
 import { storeLeagues, storeTeams } from './names.ts';
@@ -46,17 +48,6 @@ async function withStoredIds(
   }));
 }
 
-/** The stored matches that records with no known id could turn out to be. */
-async function loadCandidates(q: Queries, records: KeyedMatch[]): Promise<MatchRow[]> {
-  if (records.length === 0) return [];
-  const leagues = [...new Set(records.map(({ league }) => league.key))];
-  const seasons = [...new Set(records.map(({ season }) => season))];
-  const [first, last] = dateSpan(records, 1);
-  return q.orm.public.Match.where((row) => row.leagueId.in(leagues))
-    .where((row) => or(row.season.in(seasons), and(row.date.gte(first), row.date.lte(last))))
-    .all();
-}
-
 /** Works out what each record makes of the stored matches. Records of one match share an edit. */
 async function planEdits(q: Queries, source: Source, records: KeyedMatch[]): Promise<Edit[]> {
   const known = await idsOfKeys(
@@ -84,19 +75,15 @@ async function planEdits(q: Queries, source: Source, records: KeyedMatch[]): Pro
 
   const book = new MatchBook();
   const stored = new Map([...rows].map(([id, row]) => [id, book.add(accountOf(row))]));
-  for (const record of records) {
-    // A JSON record may use a stored id as its key.
+  for (const record of source.keysAreIds ? records : []) {
     const entry = stored.get(record.key ?? '');
-    if (record.key && entry && pairingOf(entry.match) === pairingOf(record)) {
-      book.rememberKey(source, record.key, entry);
+    if (entry && pairingOf(entry.match) === pairingOf(record)) {
+      book.rememberKey(source.name, record.key, entry);
     }
   }
-  for (const [key, id] of known) {
-    const entry = stored.get(id);
-    if (entry) book.rememberKey(source, key, entry);
-  }
+  for (const [key, id] of known) book.rememberKey(source.name, key, stored.get(id));
 
-  const entries = book.enter(source, records);
+  const entries = book.enter(source.name, authorityOf(source), records);
   const added = book.entries.slice(stored.size);
   const seedOf = ({ match }: Entry) => match.key ?? `${pairingOf(match)}|${match.date}`;
   const ids = await newIds(
@@ -132,19 +119,33 @@ export function saveMatches(
   db: Writable,
   source: Source,
   records: MatchRecord[],
+  onBatch?: (shareOfRecords: number) => void,
 ): Promise<SavedMatch[]> {
-  return asSoleWriter(db, (tx) =>
-    inBatches(records, async (batch): Promise<SavedMatch[]> => {
-      const edits = await planEdits(tx, source, await withStoredIds(tx, source, batch));
-      const written = await writeMatches(tx, [...new Set(edits)]);
-      await markForfeits(tx, written);
-      const untold = new Set(written);
-      return edits.map((edit) => {
-        const outcome = edit.before ? 'changed' : 'added';
-        return { id: edit.after.id, outcome: untold.delete(edit) ? outcome : 'unchanged' };
-      });
-    }),
-  );
+  return asSoleWriter(db, async (tx) => {
+    const written = new Set<Edit>();
+    const edits = await inBatches(records, async (batch) => {
+      const planned = await planEdits(tx, source, await withStoredIds(tx, source, batch));
+      for (const edit of await writeMatches(tx, [...new Set(planned)])) written.add(edit);
+      onBatch?.(batch.length / records.length);
+      return planned;
+    });
+    const rated = [...written].filter(touchesRatings);
+    await markForfeits(tx, rated);
+    const duplicates = await linkSources(
+      tx,
+      rated.map(({ after }) => after),
+    );
+
+    return edits.map((edit) => {
+      const original = duplicates.get(edit.after.id);
+      const outcome = edit.before || original ? 'changed' : 'added';
+      // Of several records for one match, only the first counts.
+      return {
+        id: original ?? edit.after.id,
+        outcome: written.delete(edit) ? outcome : 'unchanged',
+      };
+    });
+  });
 }
 
 type Amendment = Partial<Omit<KeyedMatch, 'key' | 'league' | 'home' | 'away'>>;
