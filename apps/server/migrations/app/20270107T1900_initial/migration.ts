@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/90388b077fb4ffd1aa7adea70d79b2344ad7801b0de2eedf91a7a2a992fda819/contract';
-import endContract from '../../snapshots/90388b077fb4ffd1aa7adea70d79b2344ad7801b0de2eedf91a7a2a992fda819/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/5198263f7d91407475b35a801b155ee47c1a9460722ae6e1f01d6ae5e2bef252/contract';
+import endContract from '../../snapshots/5198263f7d91407475b35a801b155ee47c1a9460722ae6e1f01d6ae5e2bef252/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -122,6 +122,52 @@ export default class M extends Migration<never, End> {
       }),
       this.createTable({
         schema: 'public',
+        table: 'FeedQuota',
+        columns: [
+          col('dayLeft', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('dayLimit', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('minuteLeft', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('minuteLimit', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('readAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('source', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+        ],
+        constraints: [primaryKey(['source'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'FeedSync',
+        columns: [
+          col('dueAt', 'timestamptz(3)', {
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('error', 'text', { codecRef: { codecId: 'pg/text@1' } }),
+          col('key', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('kind', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('source', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('syncedAt', 'timestamptz(3)', {
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+        ],
+        constraints: [primaryKey(['source', 'kind', 'key'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'FollowedLeague',
+        columns: [
+          col('country', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('cup', 'bool', { notNull: true, codecRef: { codecId: 'pg/bool@1' } }),
+          col('key', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('name', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('seasons', 'jsonb', { notNull: true, codecRef: { codecId: 'pg/jsonb@1' } }),
+          col('source', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+        ],
+        constraints: [primaryKey(['source', 'key'])],
+      }),
+      this.createTable({
+        schema: 'public',
         table: 'HappyHour',
         columns: [
           col('creditsPerVideo', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
@@ -166,6 +212,20 @@ export default class M extends Migration<never, End> {
           col('tables', 'jsonb', { codecRef: { codecId: 'pg/jsonb@1' } }),
         ],
         constraints: [primaryKey(['leagueId', 'season'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'LiveReading',
+        columns: [
+          col('matchId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('minute', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('statistics', 'jsonb', { notNull: true, codecRef: { codecId: 'pg/jsonb@1' } }),
+          col('takenAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+        ],
+        constraints: [primaryKey(['matchId', 'minute'])],
       }),
       this.createTable({
         schema: 'public',
@@ -580,6 +640,16 @@ export default class M extends Migration<never, End> {
           name: 'LeagueFacts_leagueId_fkey',
           columns: ['leagueId'],
           references: { schema: 'public', table: 'League', columns: ['id'] },
+          onDelete: 'cascade',
+        },
+      }),
+      this.addForeignKey({
+        schema: 'public',
+        table: 'LiveReading',
+        foreignKey: {
+          name: 'LiveReading_matchId_fkey',
+          columns: ['matchId'],
+          references: { schema: 'public', table: 'Match', columns: ['id'] },
           onDelete: 'cascade',
         },
       }),

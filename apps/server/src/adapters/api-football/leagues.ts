@@ -12,7 +12,6 @@ const Covers = v.pipe(
       events: Flag,
       lineups: Flag,
       statistics_fixtures: Flag,
-      statistics_players: Flag,
     }),
     standings: Flag,
     players: Flag,

@@ -61,3 +61,49 @@ model LeagueFacts {
 
   @@id([leagueId, season])
 }
+
+/// A match's running statistics at one minute, kept until the next have been compared with them.
+model LiveReading {
+  matchId    String
+  match      Match    @relation(fields: [matchId], references: [id], onDelete: Cascade, index: false)
+  minute     Int
+  takenAt    DateTime
+  statistics Jsonb
+
+  @@id([matchId, minute])
+}
+
+/// A league that the operator has chosen, as its feed last described it.
+model FollowedLeague {
+  source  String
+  key     String
+  name    String
+  country String
+  cup     Boolean
+  seasons Jsonb
+
+  @@id([source, key])
+}
+
+/// When one piece of a feed's data was last fetched. See features/feed/syncs.ts.
+model FeedSync {
+  source   String
+  kind     String
+  key      String
+  syncedAt DateTime?
+  /// Overrides the usual schedule, after a failure or on request.
+  dueAt    DateTime?
+  error    String?
+
+  @@id([source, kind, key])
+}
+
+/// What a feed last said of its plan, shared by every process that spends requests.
+model FeedQuota {
+  source      String   @id
+  readAt      DateTime
+  dayLimit    Int
+  dayLeft     Int
+  minuteLimit Int
+  minuteLeft  Int
+}

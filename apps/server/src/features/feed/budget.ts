@@ -1,0 +1,100 @@
+import { isInPlay } from '@fmp/contract/matches';
+import type { Quota } from '../../ports/feed.ts';
+import type { FeedContext, StoreContext } from './context.ts';
+import { followedLeagues, matchesBetween } from './followed.ts';
+import type { Priority } from './kinds.ts';
+import { DAY, HOUR, MINUTE, SECOND, startOf } from './timing.ts';
+
+const MATCH_LENGTH = 2 * HOUR;
+/** The day's remaining play is always provided for at this pace. */
+const RESERVED_PACE = 30 * SECOND;
+/** Live scores go faster than that while this share of the day's requests is to spare. */
+const FULL_PACE_SPARE = 0.15;
+/** So that a small plan still gets its fixtures. */
+const LARGEST_RESERVE = 0.6;
+/** A plan may be raised, or reset at another hour than expected. */
+const RECHECK_SPENT_AFTER = 15 * MINUTE;
+
+/** The requests left now, or undefined if the feed has never stated a limit. */
+export async function readQuota({
+  db,
+  clock,
+  feed,
+}: StoreContext): Promise<(Quota & { readAt: number }) | undefined> {
+  const quota = await db.orm.public.FeedQuota.first({ source: feed.source.name });
+  if (!quota) return undefined;
+  const [now, readAt] = [clock.now().getTime(), quota.readAt.getTime()];
+  return {
+    dayLimit: quota.dayLimit,
+    dayLeft: readAt < startOf(DAY, now) ? quota.dayLimit : quota.dayLeft,
+    minuteLimit: quota.minuteLimit,
+    minuteLeft: now - readAt >= MINUTE ? quota.minuteLimit : quota.minuteLeft,
+    readAt,
+  };
+}
+
+/** Calls the feed, and shares what it then says of its quota with every other process. */
+export async function spend<Result>(
+  { db, clock, feed }: FeedContext,
+  call: () => Promise<Result>,
+): Promise<Result> {
+  const before = feed.quota?.();
+  try {
+    return await call();
+  } finally {
+    const quota = feed.quota?.();
+    if (quota && quota !== before) {
+      const update = { ...quota, readAt: clock.now() };
+      await db.orm.public.FeedQuota.upsert({
+        create: { source: feed.source.name, ...update },
+        update,
+      });
+    }
+  }
+}
+
+/** What live scores still need before the quota is renewed at midnight UTC. */
+async function liveNeeds(
+  context: StoreContext,
+): Promise<{ playTime: number; results: number; requests: number }> {
+  const now = context.clock.now().getTime();
+  const midnight = startOf(DAY, now) + DAY;
+  const matches = (
+    await matchesBetween(context, await followedLeagues(context), [now - MATCH_LENGTH, midnight])
+  ).filter((match) => match.status === 'scheduled' || isInPlay(match));
+
+  let playTime = 0;
+  let countedUntil = now;
+  for (const { kickoff } of matches) {
+    const end = Math.min(kickoff + MATCH_LENGTH, midnight);
+    playTime += end - Math.max(kickoff, countedUntil);
+    countedUntil = end;
+  }
+  return { playTime, results: matches.length, requests: playTime / RESERVED_PACE + matches.length };
+}
+
+/** Gives a check, to make before each request, that work of this priority may still go on. */
+export async function createAllowance(
+  context: FeedContext,
+  { leaves }: Priority,
+): Promise<() => Promise<boolean>> {
+  if (!context.feed.quota) return async () => true;
+  const forLive = leaves ? (await liveNeeds(context)).requests : 0;
+  return async () => {
+    const quota = await readQuota(context);
+    if (!quota) return true;
+    const { dayLimit, dayLeft, minuteLimit, minuteLeft, readAt } = quota;
+    if (dayLeft <= 0) return context.clock.now().getTime() - readAt >= RECHECK_SPENT_AFTER;
+    const reserve = Math.min(forLive, LARGEST_RESERVE * dayLimit) + (leaves?.day ?? 0) * dayLimit;
+    return dayLeft > reserve && minuteLeft > (leaves?.minute ?? 0) * minuteLimit;
+  };
+}
+
+/** The least time between live polls that lets the quota last the day. 0 while it is ample. */
+export async function livePace(context: FeedContext): Promise<number> {
+  const quota = await readQuota(context);
+  if (!quota || quota.dayLeft <= 0) return 0;
+  const { playTime, results, requests } = await liveNeeds(context);
+  if (quota.dayLeft > requests + FULL_PACE_SPARE * quota.dayLimit) return 0;
+  return Math.max(RESERVED_PACE, playTime / Math.max(quota.dayLeft - results, quota.dayLeft / 2));
+}
