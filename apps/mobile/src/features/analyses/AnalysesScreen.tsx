@@ -1,0 +1,3 @@
+export function AnalysesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AnalysisInputScreen(): null {
+  return null;
+}

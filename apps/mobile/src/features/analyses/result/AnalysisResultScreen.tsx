@@ -1,0 +1,3 @@
+export function AnalysisResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AdPrivacySetting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GetCreditsScreen(): null {
+  return null;
+}

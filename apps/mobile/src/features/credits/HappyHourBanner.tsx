@@ -1,0 +1,3 @@
+export function HappyHourBanner(): null {
+  return null;
+}

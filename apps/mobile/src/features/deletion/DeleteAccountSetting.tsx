@@ -1,0 +1,3 @@
+export function DeleteAccountSetting(): null {
+  return null;
+}

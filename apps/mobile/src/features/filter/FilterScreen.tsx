@@ -1,0 +1,3 @@
+export function FilterScreen(): null {
+  return null;
+}

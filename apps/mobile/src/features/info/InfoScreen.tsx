@@ -1,0 +1,3 @@
+export function InfoScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LeagueList(): null {
+  return null;
+}

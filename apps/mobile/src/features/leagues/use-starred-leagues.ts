@@ -1,0 +1,5 @@
+const NONE: string[] = [];
+
+export function useStarredLeagues(): string[] {
+  return NONE;
+}

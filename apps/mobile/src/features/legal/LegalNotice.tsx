@@ -1,0 +1,3 @@
+export function LegalNotice(): null {
+  return null;
+}

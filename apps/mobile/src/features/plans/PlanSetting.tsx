@@ -1,0 +1,3 @@
+export function PlanSetting(): null {
+  return null;
+}

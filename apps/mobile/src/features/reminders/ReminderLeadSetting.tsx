@@ -1,0 +1,3 @@
+export function ReminderLeadSetting(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderSync(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScorecardLink(): null {
+  return null;
+}

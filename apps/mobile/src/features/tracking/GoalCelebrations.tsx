@@ -1,0 +1,3 @@
+export function GoalCelebrations(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Match } from '@fmp/contract/matches';
+
+export function TrackButton(_props: { match: Match }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrackedList(): null {
+  return null;
+}

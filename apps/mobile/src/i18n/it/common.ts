@@ -1,0 +1,57 @@
+import type { Catalogue } from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  back: 'Indietro',
+  cancel: 'Annulla',
+  close: 'Chiudi',
+  retry: 'Riprova',
+  loading: 'Caricamento',
+  loadFailed: 'Caricamento non riuscito',
+  today: 'Oggi',
+  draw: 'Pareggio',
+  sample: 'Esempio',
+  seePlans: 'Vedi i piani',
+  disclaimer: '18+ · Le stime possono sbagliare. I risultati passati non predicono quelli futuri.',
+  plan: {
+    free: 'Gratis',
+    trial: 'Prova Premium',
+    premium: 'Premium',
+    vip: 'VIP',
+  },
+  credits_one: '{{count}} credito',
+  credits_other: '{{count}} crediti',
+  analysesLeft_one: '{{count}} analisi rimasta oggi',
+  analysesLeft_other: '{{count}} analisi rimaste oggi',
+  offline: {
+    title: 'Sei offline',
+    hint: 'Si caricherà appena torni online.',
+  },
+  saved: {
+    offline: 'Offline. Ultimo aggiornamento: {{time}}',
+    serverDown: 'Il server non risponde. Ultimo aggiornamento: {{time}}',
+    feedStale: 'I dati in diretta sono in ritardo. Ultimi risultati: {{time}}',
+  },
+  crash: {
+    title: 'Questa schermata si è bloccata',
+    hint: 'Il tuo account e le tue analisi sono al sicuro.',
+    action: 'Torna alle partite',
+  },
+  calendar: {
+    title: 'Scegli una data',
+    today: 'Oggi',
+    previousYear: 'Anno precedente',
+    previousMonth: 'Mese precedente',
+    nextMonth: 'Mese successivo',
+    nextYear: 'Anno successivo',
+  },
+  countries: {
+    world: 'Internazionale',
+    'GB-ENG': 'Inghilterra',
+    'GB-SCT': 'Scozia',
+    'GB-WLS': 'Galles',
+    'GB-NIR': 'Irlanda del Nord',
+    CN: 'Cina',
+    RU: 'Russia',
+    US: 'Stati Uniti',
+  },
+};

@@ -1,0 +1,57 @@
+import type { Catalogue } from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  retry: 'Tentar de novo',
+  loading: 'Carregando',
+  loadFailed: 'Não foi possível carregar',
+  today: 'Hoje',
+  draw: 'Empate',
+  sample: 'Exemplo',
+  seePlans: 'Ver planos',
+  disclaimer: '18+ · Estimativas podem errar. Resultados passados não preveem os futuros.',
+  plan: {
+    free: 'Grátis',
+    trial: 'Teste Premium',
+    premium: 'Premium',
+    vip: 'VIP',
+  },
+  credits_one: '{{count}} crédito',
+  credits_other: '{{count}} créditos',
+  analysesLeft_one: 'Resta {{count}} análise hoje',
+  analysesLeft_other: 'Restam {{count}} análises hoje',
+  offline: {
+    title: 'Você está sem conexão',
+    hint: 'Vai carregar assim que a conexão voltar.',
+  },
+  saved: {
+    offline: 'Sem conexão. Última atualização: {{time}}',
+    serverDown: 'O servidor não responde. Última atualização: {{time}}',
+    feedStale: 'Os dados ao vivo estão atrasados. Últimos placares: {{time}}',
+  },
+  crash: {
+    title: 'Esta tela parou de funcionar',
+    hint: 'Sua conta e suas análises estão a salvo.',
+    action: 'Voltar aos jogos',
+  },
+  calendar: {
+    title: 'Escolher data',
+    today: 'Hoje',
+    previousYear: 'Ano anterior',
+    previousMonth: 'Mês anterior',
+    nextMonth: 'Próximo mês',
+    nextYear: 'Próximo ano',
+  },
+  countries: {
+    world: 'Internacional',
+    'GB-ENG': 'Inglaterra',
+    'GB-SCT': 'Escócia',
+    'GB-WLS': 'País de Gales',
+    'GB-NIR': 'Irlanda do Norte',
+    CN: 'China',
+    RU: 'Rússia',
+    US: 'Estados Unidos',
+  },
+};

@@ -1,0 +1,57 @@
+import type { Catalogue } from '../catalogue';
+
+export const common: Catalogue['common'] = {
+  back: 'Geri',
+  cancel: 'Vazgeç',
+  close: 'Kapat',
+  retry: 'Tekrar dene',
+  loading: 'Yükleniyor',
+  loadFailed: 'Yüklenemedi',
+  today: 'Bugün',
+  draw: 'Beraberlik',
+  sample: 'Örnek',
+  seePlans: 'Planları gör',
+  disclaimer: '18+ · Tahminler yanılabilir. Geçmiş sonuçlar geleceği göstermez.',
+  plan: {
+    free: 'Ücretsiz',
+    trial: 'Premium deneme',
+    premium: 'Premium',
+    vip: 'VIP',
+  },
+  credits_one: '{{count}} kredi',
+  credits_other: '{{count}} kredi',
+  analysesLeft_one: 'Bugün {{count}} analiz kaldı',
+  analysesLeft_other: 'Bugün {{count}} analiz kaldı',
+  offline: {
+    title: 'Çevrimdışısın',
+    hint: 'Bağlantı gelir gelmez yüklenecek.',
+  },
+  saved: {
+    offline: 'Çevrimdışı. Son güncelleme: {{time}}',
+    serverDown: 'Sunucumuz yanıt vermiyor. Son güncelleme: {{time}}',
+    feedStale: 'Canlı veri gecikiyor. Skorların zamanı: {{time}}',
+  },
+  crash: {
+    title: 'Bu ekran çalışmayı durdurdu',
+    hint: 'Hesabın ve analizlerin güvende.',
+    action: 'Maçlara dön',
+  },
+  calendar: {
+    title: 'Tarih seç',
+    today: 'Bugün',
+    previousYear: 'Önceki yıl',
+    previousMonth: 'Önceki ay',
+    nextMonth: 'Sonraki ay',
+    nextYear: 'Sonraki yıl',
+  },
+  countries: {
+    world: 'Uluslararası',
+    'GB-ENG': 'İngiltere',
+    'GB-SCT': 'İskoçya',
+    'GB-WLS': 'Galler',
+    'GB-NIR': 'Kuzey İrlanda',
+    CN: 'Çin',
+    RU: 'Rusya',
+    US: 'ABD',
+  },
+};

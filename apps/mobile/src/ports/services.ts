@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import { useProvided } from '../ui/use-provided';
+import type { SignIn } from './sign-in';
+import type { TokenStore } from './token-store';
+
+/** All that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  signIn: SignIn;
+  tokenStore: TokenStore;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useProvided(ServicesContext);
+}

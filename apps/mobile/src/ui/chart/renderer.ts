@@ -1,0 +1,1 @@
+export { default as SkiaChart, SkiaRenderer } from '@wuba/react-native-echarts/skiaChart';

@@ -1,0 +1,31 @@
+import { App } from '@fmp/mobile/src/app/App';
+import type { Services } from '@fmp/mobile/src/ports/services';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { type ReactElement, useState } from 'react';
+import { StandInDialogs } from './StandInDialogs';
+import { signInStandIn } from './sign-in';
+
+function standIns(origin: string): Services {
+  const controlsUrl = `${origin}/dev`;
+  const keyStore = createAsyncStorage('key-store');
+  return {
+    apiUrl: `${origin}/api`,
+    signIn: signInStandIn(controlsUrl),
+    tokenStore: {
+      read: () => keyStore.getItem('session'),
+      write: (secret) => keyStore.setItem('session', secret),
+      clear: () => keyStore.removeItem('session'),
+    },
+  };
+}
+
+/** The real app with a stand-in for each native service. `origin` is the address of `npm run dev`. */
+export function DevApp({ origin }: { origin: string }): ReactElement {
+  const [services] = useState(() => standIns(origin));
+  return (
+    <>
+      <App services={services} />
+      <StandInDialogs />
+    </>
+  );
+}
