@@ -23,7 +23,10 @@ const FOOTBALL_NAMES = new Map([
 
 /** A country's code, as in the contract's `League`. A place that has no code keeps its name. */
 export function countryCode(englishName: string): string {
-  const spaced = englishName.replaceAll('-', ' ');
+  const spaced = englishName
+    .normalize('NFKC')
+    .replace(/[-.\s]+/g, ' ')
+    .trim();
   return (
     FOOTBALL_NAMES.get(spaced.toLowerCase()) ??
     countries.getSimpleAlpha2Code(spaced, 'en') ??

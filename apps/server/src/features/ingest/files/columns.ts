@@ -97,7 +97,7 @@ export function cell(row: string[], column: Column): string {
 
 function numberIn(text: string): number {
   const number = Number(text);
-  return Number.isNaN(number) ? Number(text.replace(',', '.')) : number;
+  return Number.isNaN(number) ? Number(text.normalize('NFKC').replace(',', '.')) : number;
 }
 
 function readCount(row: string[], column: Column, { header }: Columns): number | undefined {
@@ -119,16 +119,26 @@ export function readPair(row: string[], sides: Sides, columns: Columns): Pair | 
   return undefined;
 }
 
-/** The first whole set of prices. A book that offered none leaves a gap or a 0. */
-function readPrices(row: string[], sets: Column[][]): number[] | undefined {
+/** A price, or 0 where the book offered none. Text that is no number joins the faults. */
+function readPrice(row: string[], column: Column, faults: string[]): number {
+  const text = cell(row, column);
+  const price = numberIn(text);
+  if (Number.isFinite(price)) return price > 1 ? price : 0;
+  if (!BLANK.test(text)) faults.push(text);
+  return 0;
+}
+
+function firstWholeSet(row: string[], sets: Column[][], faults: string[]): number[] | undefined {
   for (const set of sets) {
-    const prices = set.map((column) => numberIn(cell(row, column)));
-    if (prices.every((price) => price > 1 && Number.isFinite(price))) return prices;
+    const prices = set.map((column) => readPrice(row, column, faults));
+    if (!prices.includes(0)) return prices;
   }
   return undefined;
 }
 
-export function readOdds(row: string[], columns: Columns): Odds | undefined {
-  const result = readPrices(row, columns.resultOdds) as Odds['result'] | undefined;
-  return result && { result, total: readPrices(row, columns.totalOdds) as Odds['total'] };
+export function readOdds(row: string[], columns: Columns, faults: string[]): Odds | undefined {
+  const result = firstWholeSet(row, columns.resultOdds, faults) as Odds['result'] | undefined;
+  return (
+    result && { result, total: firstWholeSet(row, columns.totalOdds, faults) as Odds['total'] }
+  );
 }

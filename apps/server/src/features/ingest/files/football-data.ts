@@ -26,7 +26,7 @@ function once<Value>(read: (text: string) => Value, seen = new Map<string, Value
 function readName(text: string, what: string): string {
   if (text === '') throw new BadInput(`a ${what} is missing.`);
   const name = text
-    .normalize()
+    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\s+/g, ' ');
   if (name.length > MAX_NAME_LENGTH || /[\p{Cc}�]/u.test(name)) {
@@ -37,14 +37,15 @@ function readName(text: string, what: string): string {
   return name;
 }
 
-/** Keyed by country, so that a club stays itself when it changes division. */
+/** Keyed by country and letters, so that a club is itself in any division, case or punctuation. */
 function namedIn(country: string, name: string): TeamRecord {
-  return { key: `${country}:${name.toLowerCase()}`, name };
+  return { key: `${country}:${name.toLowerCase().replace(/[\p{P}\s|]/gu, '')}`, name };
 }
 
 function createRowReader(
   columns: Columns,
   dayOf: (text: string) => Day,
+  oddsFaults: string[],
 ): (row: string[]) => MatchRecord | undefined {
   const timeOf = once(readTime);
   const seasonOf = once(readSeason);
@@ -93,7 +94,7 @@ function createRowReader(
       shots: ft && readPair(row, columns.shots, columns),
       shotsOnTarget: ft && readPair(row, columns.shotsOnTarget, columns),
       redCards: ft && readPair(row, columns.redCards, columns),
-      odds: readOdds(row, columns),
+      odds: readOdds(row, columns, oddsFaults),
     };
   };
 }
@@ -112,37 +113,55 @@ function dateOrderNotes(days: Map<string, Day>): string[] {
   return [`read ${quoted(text)} as ${day.date}. If the month comes first, pass --date-order mdy.`];
 }
 
+function parseRows(text: string): { rows: string[][]; fault?: { row: number; cause: string } } {
+  // One file may mix line ends. A carriage return before a line feed goes when cells are trimmed.
+  const lines = text.replace(/\r(?!\n)/g, '\n');
+  const header = lines
+    .split('\n', HEADER_WITHIN_LINES)
+    .find((line) => /\bdate\b/i.test(line) && /home|away|\bHT\b/i.test(line));
+  const delimiter = DELIMITERS.find((candidate) => header?.includes(candidate)) ?? ',';
+  const { data: rows, errors } = Papa.parse<string[]>(lines, { delimiter, newline: '\n' });
+
+  if (errors[0])
+    return { rows, fault: { row: errors[0].row ?? 0, cause: 'a quotation mark is not closed.' } };
+  const [previous, last] = rows.slice(-2);
+  if (previous && last && last.length < previous.length && last.length > 1) {
+    const cause = 'the file stops in the middle of a row. Download it again, or end the line.';
+    return { rows, fault: { row: rows.length - 1, cause } };
+  }
+  return { rows };
+}
+
 /** Reads a CSV file in either of Football-Data's layouts. */
 export function readFootballData(text: string, { dateOrder }: ReadOptions = {}): MatchFile {
   const days = new Map<string, Day>();
   const dayOf = once((date) => readDay(date, dateOrder), days);
   const records: MatchRecord[] = [];
+  const oddsFaults: string[] = [];
   let table: { columns: Columns; read: ReturnType<typeof createRowReader> } | undefined;
 
-  const headerLine = text
-    .split(/\r\n?|\n/, HEADER_WITHIN_LINES)
-    .find((line) => /\bdate\b/i.test(line) && /home|\bHT\b/i.test(line));
-  const delimiter = DELIMITERS.find((candidate) => headerLine?.includes(candidate)) ?? ',';
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
-  const brokenRow = errors[0]?.row;
-
-  data.forEach((row, index) => {
+  const { rows, fault } = parseRows(text);
+  rows.forEach((row, index) => {
     try {
-      if (index === brokenRow) throw new BadInput('a quotation mark is not closed.');
+      if (index === fault?.row) throw new BadInput(fault.cause);
       // Files joined end to end bring a header each.
       const mayBeHeader = table
         ? cell(row, 0) === cell(table.columns.header, 0)
         : index < HEADER_WITHIN_LINES;
       const columns = mayBeHeader ? findColumns(row) : undefined;
-      if (columns) table = { columns, read: createRowReader(columns, dayOf) };
+      if (columns) table = { columns, read: createRowReader(columns, dayOf, oddsFaults) };
       const record = columns ? undefined : table?.read(row);
       if (record) records.push(record);
     } catch (error) {
       if (!(error instanceof BadInput)) throw error;
-      const breaksInCells = data.slice(0, index).join().split('\n').length - 1;
+      const breaksInCells = rows.slice(0, index).join().split('\n').length - 1;
       throw new BadInput(error.message, index + 1 + breaksInCells);
     }
   });
   if (!table) throw new BadInput('no header with Date, HomeTeam and AwayTeam was found.', 1);
-  return { source: SOURCE, records, notes: dateOrder ? [] : dateOrderNotes(days) };
+
+  const notes = dateOrder ? [] : dateOrderNotes(days);
+  if (oddsFaults[0])
+    notes.push(`passed over odds that are no number, such as ${quoted(oddsFaults[0])}.`);
+  return { source: SOURCE, records, notes };
 }

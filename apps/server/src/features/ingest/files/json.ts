@@ -78,10 +78,11 @@ function readSavedReply(text: string, body: { get?: unknown; response: unknown }
   return { source: { ...API_FOOTBALL, saved: true }, records, notes };
 }
 
-/** Reads text that starts with a bracket: match records, or a saved reply of API-Football. */
+/** Reads match records, or a saved reply of API-Football. */
 export function readJson(text: string): MatchFile {
   checkSyntax(text);
-  const body: object = JSON.parse(text);
+  const body: unknown = JSON.parse(text);
+  if (typeof body !== 'object' || !body) throw new BadInput('it holds no records.', 1);
   return 'response' in body
     ? readSavedReply(text, body)
     : within(text, [], () => readJsonRecords(body));

@@ -55,7 +55,8 @@ export async function readMatchFile(path: string, options: ReadOptions = {}): Pr
     throw new BadInput('it is a workbook or a zip archive. Save it as CSV, or unpack it.');
   }
   // Loaded only now, so that reading CSV files does not wait for its libraries.
-  if (/^[[{]/.test(start)) return (await import('./json.ts')).readJson(text);
+  if (/^[[{]/.test(start) || /\.json$/i.test(path))
+    return (await import('./json.ts')).readJson(text);
   return readFootballData(text, options);
 }
 

@@ -17,7 +17,7 @@ export interface Account<Match extends KeyedMatch = KeyedMatch> {
 }
 
 /** How far play has got. */
-function progress({ status, score, minute = 0, added = 0 }: KeyedMatch): number {
+export function progress({ status, score, minute = 0, added = 0 }: KeyedMatch): number {
   if (status === 'ft') return score.ft ? Number.POSITIVE_INFINITY : Number.MAX_VALUE;
   if (status === 'ht') return 45.9;
   return status === 'live' ? minute + added / 100 : -1;
