@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/5198263f7d91407475b35a801b155ee47c1a9460722ae6e1f01d6ae5e2bef252/contract';
-import endContract from '../../snapshots/5198263f7d91407475b35a801b155ee47c1a9460722ae6e1f01d6ae5e2bef252/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/40553645d948b94b5f74f0bb00afdbf6af91ad25a22536c7e59ee09a9208d072/contract';
+import endContract from '../../snapshots/40553645d948b94b5f74f0bb00afdbf6af91ad25a22536c7e59ee09a9208d072/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -341,6 +341,7 @@ export default class M extends Migration<never, End> {
           col('homeTeamId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('matchId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('preMatch', 'jsonb', { notNull: true, codecRef: { codecId: 'pg/jsonb@1' } }),
+          col('revision', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
         ],
         constraints: [primaryKey(['matchId'])],
       }),
@@ -352,6 +353,16 @@ export default class M extends Migration<never, End> {
           col('id', 'SERIAL', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
         ],
         constraints: [primaryKey(['id'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'RatingCheckpoint',
+        columns: [
+          col('date', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
+          col('permanent', 'bool', { notNull: true, codecRef: { codecId: 'pg/bool@1' } }),
+          col('states', 'jsonb', { notNull: true, codecRef: { codecId: 'pg/jsonb@1' } }),
+        ],
+        constraints: [primaryKey(['date'])],
       }),
       this.createTable({
         schema: 'public',
@@ -539,6 +550,12 @@ export default class M extends Migration<never, End> {
         table: 'Match',
         index: 'Match_leagueId_season_idx_5cbcd20e',
         columns: ['leagueId', 'season'],
+      }),
+      this.createIndex({
+        schema: 'public',
+        table: 'MatchRating',
+        index: 'MatchRating_revision_idx_087a8062',
+        columns: ['revision'],
       }),
       this.createIndex({
         schema: 'public',

@@ -9,6 +9,18 @@ model MatchRating {
   homeTeamId String
   awayTeamId String
   preMatch   Jsonb
+  /// The update that last wrote this row. Updates commit in this order, so a reader can follow them.
+  revision   Int
+
+  @@index([revision])
+}
+
+/// The ratings on the morning of a date, so that a change replays from near it and not from the start.
+model RatingCheckpoint {
+  date      Date    @id
+  /// The first of its quarter. The others are dropped as newer ones come.
+  permanent Boolean
+  states    Jsonb
 }
 
 /// Written with every change to what the ratings read, and removed once they have caught up.
