@@ -1,9 +1,8 @@
+import { DAY, MINUTE } from '@fmp/server/features/feed/timing';
 import { type Club, LEAGUES, type SampleLeague } from './leagues.ts';
 import { cyclic, Random } from './random.ts';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const QUARTER_HOUR = 15 * MINUTE;
 
 /**
  * To be always in play and still load in seconds, a season lasts a month: a few days' rest, a round
@@ -12,7 +11,7 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const REST_DAYS = 3;
 const ROUNDS = 26;
 const SEASON_DAYS = REST_DAYS + ROUNDS + 1;
-const ANCHOR = { season: 2026, day: Date.parse('2026-12-15') / DAY_MS };
+const ANCHOR = { season: 2026, day: Date.parse('2026-12-15') / DAY };
 
 /** Of a round's seven matches, these keep the day filled. Only the seventh is ever postponed. */
 const SPREAD_MATCHES = 6;
@@ -38,15 +37,15 @@ function firstDay(league: SampleLeague, season: number): number {
 }
 
 export function seasonStart(league: SampleLeague, season: number): number {
-  return firstDay(league, season) * DAY_MS;
+  return firstDay(league, season) * DAY;
 }
 
 export function seasonAt(league: SampleLeague, time: number): number {
-  return Math.floor((time - seasonStart(league, 0)) / (SEASON_DAYS * DAY_MS));
+  return Math.floor((time - seasonStart(league, 0)) / (SEASON_DAYS * DAY));
 }
 
 function hasRoundOn(league: SampleLeague, day: number): boolean {
-  const round = day - firstDay(league, seasonAt(league, day * DAY_MS)) - REST_DAYS;
+  const round = day - firstDay(league, seasonAt(league, day * DAY)) - REST_DAYS;
   return round >= 0 && round < ROUNDS;
 }
 
@@ -54,8 +53,8 @@ function hasRoundOn(league: SampleLeague, day: number): boolean {
 function kickoffOf(league: SampleLeague, day: number, turn: number): number {
   const playing = LEAGUES.filter((other) => hasRoundOn(other, day));
   const slot = turn * playing.length + playing.indexOf(league);
-  const time = day * DAY_MS + (slot * DAY_MS) / (playing.length * SPREAD_MATCHES);
-  return time - (time % QUARTER_HOUR_MS);
+  const time = day * DAY + (slot * DAY) / (playing.length * SPREAD_MATCHES);
+  return time - (time % QUARTER_HOUR);
 }
 
 /** The circle method. Its second lap has the other parity, which gives the return matches. */
@@ -73,7 +72,7 @@ export function fixturesOf(league: SampleLeague, season: number): Fixture[] {
   const random = new Random('fixtures', league.key, season);
   const clubs = random.shuffle(league.clubs);
   const openingDay = firstDay(league, season) + REST_DAYS;
-  const spareEvening = (openingDay + ROUNDS + 0.75) * DAY_MS;
+  const spareEvening = (openingDay + ROUNDS + 0.75) * DAY;
   const freeOnSpareDay = new Set(clubs);
   const fixtures: Fixture[] = [];
 

@@ -1,6 +1,7 @@
+import { DAY } from '@fmp/server/features/feed/timing';
 import type { Clock } from '@fmp/server/ports/clock';
 import type { Coverage, Feed } from '@fmp/server/ports/feed';
-import { DAY_MS, seasonAt } from './calendar.ts';
+import { seasonAt } from './calendar.ts';
 import { squadOf, stadiumOf, transfersOf } from './clubs.ts';
 import {
   type Club,
@@ -83,7 +84,7 @@ export function sampleFeed(clock: Clock): Feed {
 
     async absences(key) {
       const match = matchByKey(key);
-      if (match.league.scoresOnly || now() < match.kickoff - DAY_MS) return [];
+      if (match.league.scoresOnly || now() < match.kickoff - DAY) return [];
       return match.absences.map(({ side, ...absence }) => ({
         ...absence,
         team: teamRecord(match[side]),

@@ -1,6 +1,7 @@
 import type { MatchEvent } from '@fmp/contract/match-facts';
+import { DAY, MINUTE } from '@fmp/server/features/feed/timing';
 import type { FeedMatch } from '@fmp/server/ports/feed';
-import { DAY_MS, isoDate, MINUTE_MS } from './calendar.ts';
+import { isoDate } from './calendar.ts';
 import { coachOf } from './clubs.ts';
 import { leagueRecord, teamRecord } from './leagues.ts';
 import { matchMinute } from './match-clock.ts';
@@ -10,10 +11,10 @@ import { teamSheet } from './selection.ts';
 import { scoreOf, statisticsOf } from './statistics.ts';
 
 /** How long before kick-off each becomes known. */
-const NOTICE_MS = { postponement: 180 * MINUTE_MS, newDate: 2 * DAY_MS, lineups: 60 * MINUTE_MS };
+const NOTICE = { postponement: 180 * MINUTE, newDate: 2 * DAY, lineups: 60 * MINUTE };
 
 const minutesIn = ({ kickoff }: SampleMatch, now: number): number =>
-  Math.floor((now - kickoff) / MINUTE_MS);
+  Math.floor((now - kickoff) / MINUTE);
 
 export function hasEnded(match: SampleMatch, now: number): boolean {
   return minutesIn(match, now) >= match.play.fullTime;
@@ -53,7 +54,7 @@ function stateAt(
 /** A match's line in a list of fixtures, with the figures that ratings read once it is over. */
 export function summaryOf(match: SampleMatch, now: number): FeedMatch {
   const { league, play, postponedFrom } = match;
-  const awaitsDate = postponedFrom !== undefined && now < match.kickoff - NOTICE_MS.newDate;
+  const awaitsDate = postponedFrom !== undefined && now < match.kickoff - NOTICE.newDate;
   const kickoff = awaitsDate ? postponedFrom : match.kickoff;
   const summary: FeedMatch = {
     key: match.key,
@@ -66,7 +67,7 @@ export function summaryOf(match: SampleMatch, now: number): FeedMatch {
     date: isoDate(kickoff),
     ...stateAt(play, minutesIn(match, now)),
   };
-  if (awaitsDate && now >= kickoff - NOTICE_MS.postponement)
+  if (awaitsDate && now >= kickoff - NOTICE.postponement)
     return { ...summary, status: 'postponed' };
   if (league.scoresOnly || !hasEnded(match, now)) return summary;
   const { xg, shots, shotsOnTarget, redCards } = statisticsAt(play, play.fullTime);
@@ -76,7 +77,7 @@ export function summaryOf(match: SampleMatch, now: number): FeedMatch {
 /** All that is known of a match at a moment. */
 export function reportOf(match: SampleMatch, now: number): FeedMatch {
   const summary = summaryOf(match, now);
-  if (match.league.scoresOnly || now < match.kickoff - NOTICE_MS.lineups) return summary;
+  if (match.league.scoresOnly || now < match.kickoff - NOTICE.lineups) return summary;
   const { play, blackout } = match;
   const lineups = {
     home: teamSheet(match.lineups.home, coachOf(match.home)),

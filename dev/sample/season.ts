@@ -2,9 +2,9 @@ import type { Absence } from '@fmp/contract/match-facts';
 import type { Odds } from '@fmp/contract/odds';
 import { SIDES, type Side } from '@fmp/contract/primitives';
 import { LRUCache } from 'lru-cache';
-import { type Fixture, fixturesOf } from './calendar.ts';
+import { type Fixture, fixturesOf, seasonAt } from './calendar.ts';
 import { type Player, squadOf } from './clubs.ts';
-import { type Club, leagueByKey, type SampleLeague } from './leagues.ts';
+import { type Club, LEAGUES, leagueByKey, type SampleLeague } from './leagues.ts';
 import { isSendingOff, type Play, playMatch } from './play.ts';
 import { Random } from './random.ts';
 import { isOutfield, type Selection, selectTeam } from './selection.ts';
@@ -101,4 +101,18 @@ export function matchByKey(key: string): SampleMatch {
   const found = matchesOf(leagueByKey(league), Number(season)).find((match) => match.key === key);
   if (!found) throw new RangeError(`The sample world has no "${key}"`);
   return found;
+}
+
+/** Every league's matches that kick off, or were first meant to, between two moments. */
+export function matchesBetween(from: number, to: number): SampleMatch[] {
+  const matches: SampleMatch[] = [];
+  for (const league of LEAGUES) {
+    for (let season = seasonAt(league, from); season <= seasonAt(league, to); season++) {
+      matches.push(...matchesOf(league, season));
+    }
+  }
+  const isWithin = (time?: number): boolean => time !== undefined && time > from && time <= to;
+  return matches
+    .filter(({ kickoff, postponedFrom }) => isWithin(kickoff) || isWithin(postponedFrom))
+    .sort((a, b) => a.kickoff - b.kickoff);
 }

@@ -1,10 +1,9 @@
 import type { MatchEvent } from '@fmp/contract/match-facts';
 import type { Pair, Side } from '@fmp/contract/primitives';
-import { MINUTE_MS, seasonAt } from './calendar.ts';
-import { LEAGUES } from './leagues.ts';
+import { DAY, MINUTE } from '@fmp/server/features/feed/timing';
 import { isSendingOff } from './play.ts';
 import { eventsAt } from './report.ts';
-import { matchesOf, type SampleMatch } from './season.ts';
+import { matchesBetween, type SampleMatch } from './season.ts';
 import { scoreOf } from './statistics.ts';
 
 interface Moment {
@@ -41,7 +40,7 @@ function kindOf(event: MatchEvent): Moment['kind'] | undefined {
 function storyOf({ key, league, home, away, kickoff, play }: SampleMatch): Story {
   const moment = (kind: Moment['kind'], at: number, event?: MatchEvent): Moment => ({
     kind,
-    at: new Date(kickoff + at * MINUTE_MS),
+    at: new Date(kickoff + at * MINUTE),
     score: scoreOf(eventsAt(play, at)),
     side: event?.side,
     player: event?.player,
@@ -69,12 +68,8 @@ function storyOf({ key, league, home, away, kickoff, play }: SampleMatch): Story
 /** The next fully covered sample match in which all that is wanted happens. */
 export function findStory(after: Date | string, wanted: Wanted = {}): Story {
   const time = new Date(after).getTime();
-  const story = LEAGUES.filter(({ scoresOnly }) => !scoresOnly)
-    .flatMap((league) =>
-      [0, 1].flatMap((ahead) => matchesOf(league, seasonAt(league, time) + ahead)),
-    )
-    .filter(({ kickoff, postponedFrom }) => kickoff > time && postponedFrom === undefined)
-    .sort((a, b) => a.kickoff - b.kickoff)
+  const story = matchesBetween(time, time + 30 * DAY)
+    .filter(({ league, postponedFrom }) => !league.scoresOnly && postponedFrom === undefined)
     .map(storyOf)
     .find(
       ({ moments }) =>
