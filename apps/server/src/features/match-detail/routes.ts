@@ -1,6 +1,9 @@
-import type { Route } from '../../http/route.ts';
+import { getMatch } from '@fmp/contract/match-detail';
+import { type Route, route } from '../../http/route.ts';
 import type { Services } from '../../services.ts';
+import { createDetailReader } from './read-detail.ts';
 
-export function matchDetailRoutes(_services: Services): Route[] {
-  return [];
+export function matchDetailRoutes(services: Pick<Services, 'db' | 'changes' | 'clock'>): Route[] {
+  const readDetail = createDetailReader(services);
+  return [route(getMatch, ({ params, caller }) => readDetail(params.id, caller.userId))];
 }

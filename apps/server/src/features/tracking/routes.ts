@@ -1,6 +1,18 @@
-import type { Route } from '../../http/route.ts';
-import type { Services } from '../../services.ts';
+import { listTracked, trackMatch, untrackMatch } from '@fmp/contract/tracking';
+import { type Route, route } from '../../http/route.ts';
+import { changeUser, type UserServices } from '../account/locked-user.ts';
+import { createTrackedPoll } from './poll.ts';
+import { track, untrack } from './tracked.ts';
 
-export function trackingRoutes(_services: Services): Route[] {
-  return [];
+export function trackingRoutes(services: UserServices): Route[] {
+  const poll = createTrackedPoll(services);
+  return [
+    route(listTracked, ({ caller }) => poll(caller)),
+    route(trackMatch, ({ caller, params }) =>
+      changeUser(services, caller.userId, (locked) => track(locked, params.id)),
+    ),
+    route(untrackMatch, ({ caller, params }) =>
+      changeUser(services, caller.userId, (locked) => untrack(locked, params.id)),
+    ),
+  ];
 }
