@@ -1,9 +1,11 @@
 import { SingleBar } from 'cli-progress';
+import type { Database } from '../db/database.ts';
 import type { ReadOptions } from '../features/ingest/files/match-file.ts';
 import { findMatchFiles } from '../features/ingest/files/read-files.ts';
 import { type ImportSummary, importFiles } from '../features/ingest/import-files.ts';
 import { linkByHand } from '../features/ingest/links/link-by-hand.ts';
 import { findUnlinked } from '../features/ingest/links/unlinked.ts';
+import { updateRatings } from '../features/ratings/update-ratings.ts';
 import { withDatabase } from './with-database.ts';
 
 const NAMES_SHOWN = 12;
@@ -37,6 +39,12 @@ function printSummary(fileCount: number, summary: ImportSummary): void {
   printNew('team', summary.newTeams);
 }
 
+async function catchUpRatings(db: Database): Promise<void> {
+  process.stdout.write('Updating the ratings… ');
+  await updateRatings(db);
+  console.log('done.');
+}
+
 export function runImport(paths: string[], options: ReadOptions): Promise<void> {
   return withDatabase(async ({ db }) => {
     const files = findMatchFiles(paths);
@@ -59,6 +67,7 @@ export function runImport(paths: string[], options: ReadOptions): Promise<void> 
         `${counted(length, 'name')} may be stored twice. See: npm run operator -- unlinked`,
       );
     }
+    await catchUpRatings(db);
   });
 }
 
@@ -75,5 +84,6 @@ export function runLink(kind: 'league' | 'team', first: string, second: string):
     console.log(
       `Linked, and merged ${counted(mergedMatches, 'duplicate match', 'duplicate matches')}.`,
     );
+    await catchUpRatings(db);
   });
 }

@@ -1,16 +1,16 @@
-import Papa from 'papaparse';
 import { BadInput, quoted } from '../bad-input.ts';
 import { countryCode } from '../country-code.ts';
 import type { LeagueRecord, MatchRecord, Source, TeamRecord } from '../match-record.ts';
 import { type Day, readDay, readSeason, readTime, seasonOn, ukKickoff } from './calendar.ts';
 import { type Columns, cell, findColumns, readOdds, readPair } from './columns.ts';
+import { eachRow } from './csv.ts';
 import { leagueOfDivision } from './divisions.ts';
 import { MAX_NAME_LENGTH, type MatchFile, type ReadOptions } from './match-file.ts';
 
 const SOURCE: Source = { name: 'football-data', kind: 'file', sample: false };
-const DELIMITERS = [',', ';', '\t', '|'];
-/** A title or notes may stand above the header. */
-const HEADER_WITHIN_LINES = 20;
+/** Both layouts' Date heading, and the delimiter beside it. A title or notes may stand above. */
+const DATE_HEADING = /^[" ]*date[" ]*([,;\t|])|([,;\t|])[" ]*date[" ]*(?:\2|$)/im;
+const NO_HEADER = 'no header with Date, HomeTeam and AwayTeam was found.';
 
 /** A file repeats a few names and dates thousands of times, so each is read once. */
 function once<Value>(read: (text: string) => Value, seen = new Map<string, Value>()) {
@@ -37,9 +37,13 @@ function readName(text: string, what: string): string {
   return name;
 }
 
-/** Keyed by country and letters, so that a club is itself in any division, case or punctuation. */
+/** Keyed by country, so that a club is itself in any division, and whatever its case or typography. */
 function namedIn(country: string, name: string): TeamRecord {
-  return { key: `${country}:${name.toLowerCase().replace(/[\p{P}\s|]/gu, '')}`, name };
+  const plain = name
+    .toLowerCase()
+    .replace(/[.'‘’|]/g, '')
+    .replace(/\p{Pd}/gu, '-');
+  return { key: `${country}:${plain}`, name };
 }
 
 function createRowReader(
@@ -113,52 +117,27 @@ function dateOrderNotes(days: Map<string, Day>): string[] {
   return [`read ${quoted(text)} as ${day.date}. If the month comes first, pass --date-order mdy.`];
 }
 
-function parseRows(text: string): { rows: string[][]; fault?: { row: number; cause: string } } {
-  // One file may mix line ends. A carriage return before a line feed goes when cells are trimmed.
-  const lines = text.replace(/\r(?!\n)/g, '\n');
-  const header = lines
-    .split('\n', HEADER_WITHIN_LINES)
-    .find((line) => /\bdate\b/i.test(line) && /home|away|\bHT\b/i.test(line));
-  const delimiter = DELIMITERS.find((candidate) => header?.includes(candidate)) ?? ',';
-  const { data: rows, errors } = Papa.parse<string[]>(lines, { delimiter, newline: '\n' });
-
-  if (errors[0])
-    return { rows, fault: { row: errors[0].row ?? 0, cause: 'a quotation mark is not closed.' } };
-  const [previous, last] = rows.slice(-2);
-  if (previous && last && last.length < previous.length && last.length > 1) {
-    const cause = 'the file stops in the middle of a row. Download it again, or end the line.';
-    return { rows, fault: { row: rows.length - 1, cause } };
-  }
-  return { rows };
-}
-
 /** Reads a CSV file in either of Football-Data's layouts. */
 export function readFootballData(text: string, { dateOrder }: ReadOptions = {}): MatchFile {
+  const [, after, before] = DATE_HEADING.exec(text) ?? [];
+  const delimiter = after ?? before;
+  if (!delimiter) throw new BadInput(NO_HEADER, 1);
+
   const days = new Map<string, Day>();
   const dayOf = once((date) => readDay(date, dateOrder), days);
   const records: MatchRecord[] = [];
   const oddsFaults: string[] = [];
   let table: { columns: Columns; read: ReturnType<typeof createRowReader> } | undefined;
 
-  const { rows, fault } = parseRows(text);
-  rows.forEach((row, index) => {
-    try {
-      if (index === fault?.row) throw new BadInput(fault.cause);
-      // Files joined end to end bring a header each.
-      const mayBeHeader = table
-        ? cell(row, 0) === cell(table.columns.header, 0)
-        : index < HEADER_WITHIN_LINES;
-      const columns = mayBeHeader ? findColumns(row) : undefined;
-      if (columns) table = { columns, read: createRowReader(columns, dayOf, oddsFaults) };
-      const record = columns ? undefined : table?.read(row);
-      if (record) records.push(record);
-    } catch (error) {
-      if (!(error instanceof BadInput)) throw error;
-      const breaksInCells = rows.slice(0, index).join().split('\n').length - 1;
-      throw new BadInput(error.message, index + 1 + breaksInCells);
-    }
+  eachRow(text, delimiter, (row) => {
+    // Files joined end to end bring a header each.
+    const mayBeHeader = !table || cell(row, 0) === cell(table.columns.header, 0);
+    const columns = mayBeHeader ? findColumns(row) : undefined;
+    if (columns) table = { columns, read: createRowReader(columns, dayOf, oddsFaults) };
+    const record = columns ? undefined : table?.read(row);
+    if (record) records.push(record);
   });
-  if (!table) throw new BadInput('no header with Date, HomeTeam and AwayTeam was found.', 1);
+  if (!table) throw new BadInput(NO_HEADER, 1);
 
   const notes = dateOrder ? [] : dateOrderNotes(days);
   if (oddsFaults[0])

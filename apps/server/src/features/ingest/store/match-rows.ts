@@ -23,8 +23,15 @@ export async function loadCandidates(q: Queries, records: KeyedMatch[]): Promise
   const leagues = [...new Set(records.map(({ league }) => league.key))];
   const seasons = [...new Set(records.map(({ season }) => season))];
   const [first, last] = dateSpan(records, 1);
+  const pairs = JSON.stringify(
+    records.flatMap(({ home, away }) => [`${home.key} ${away.key}`, `${away.key} ${home.key}`]),
+  );
   return q.orm.public.Match.where((row) => row.leagueId.in(leagues))
     .where((row) => or(row.season.in(seasons), and(row.date.gte(first), row.date.lte(last))))
+    .where((row, { fns }) =>
+      fns.raw`${row.homeTeamId} || ' ' || ${row.awayTeamId}
+        in (select json_array_elements_text(${pairs}::json))`.returns('pg/bool@1'),
+    )
     .all();
 }
 

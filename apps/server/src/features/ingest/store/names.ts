@@ -44,15 +44,16 @@ async function identify<Named extends TeamRecord, Stored extends { id: string; n
   // Of equals the first to arrive gives the name, so that linked files do not take turns.
   keys.sort((a, b) => a.authority - b.authority || b.arrival - a.arrival);
   const namers = new Map(keys.map((row) => [row.storedId, row]));
-  const learnt = [...ids].filter(([{ key }]) => !known.has(key));
+  const learnt = [...ids].filter(([{ key, bare }]) => !bare && !known.has(key));
   await rememberKeys(q, source, kind, new Map(learnt.map(([{ key }, id]) => [key, id])));
 
+  // A saved reply may be old, and a CSV file only ever respells a name.
+  const renames = source.keysAreIds ?? (source.kind === 'feed' && !source.saved);
   return [...ids].map(([record, id]) => {
     const namer = namers.get(id);
     const isNamer = namer?.source === source.name && namer.key === record.key;
     const outranks = namer?.source !== source.name && authority > (namer?.authority ?? -1);
-    // A saved reply may be older than the name that it would replace.
-    const mayRename = !record.bare && (isNamer ? !source.saved : outranks);
+    const mayRename = !record.bare && (isNamer ? renames : outranks);
     return { record, id, stored: rows.get(id), mayRename };
   });
 }
