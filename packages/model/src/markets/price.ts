@@ -1,7 +1,7 @@
 import type { MarketEstimate } from '@fmp/contract/estimates';
 import { MARKET_IDS, MARKETS, type MarketId, type Outcome } from '@fmp/contract/markets';
 import type { ScoreDistribution } from '../scores/distribution.ts';
-import { GRID_LIMIT, type Grid } from '../scores/grid.ts';
+import { emptyGrid, GRID_LIMIT, type Grid, zeros } from '../scores/grid.ts';
 import { RULES } from './rules.ts';
 import type { View } from './views.ts';
 
@@ -40,19 +40,28 @@ function runsOf(market: MarketId, line: number | null): Run[] {
   return runs;
 }
 
-function price(
-  { rows, columns, cells }: Grid,
-  market: MarketId,
-  line: number | null,
-): MarketEstimate {
-  const chances = MARKETS[market].outcomes.map(() => 0);
+/** Each cell becomes the sum of those before it in its row, and a last column holds the row's. */
+function runningSums({ rows, columns, cells }: Grid): Grid {
+  const sums = emptyGrid(rows, columns + 1);
+  for (let row = 0; row < rows; row++) {
+    for (let cell = row * columns, sum = 0; cell < (row + 1) * columns; cell++) {
+      sum += cells[cell] ?? 0;
+      sums.cells[cell + row + 1] = sum;
+    }
+  }
+  return sums;
+}
+
+function price(sums: Grid, market: MarketId, line: number | null): MarketEstimate {
+  const { rows, columns, cells } = sums;
+  const chances = zeros(MARKETS[market].outcomes.length);
   for (const { outcome, row, start, end } of runsOf(market, line)) {
     if (row >= rows) break;
-    let sum = chances[outcome] ?? 0;
-    const last = row * columns + Math.min(end, columns);
-    for (let cell = row * columns + start; cell < last; cell++) sum += cells[cell] ?? 0;
+    if (start >= columns) continue;
+    const upToEnd = cells[row * columns + Math.min(end, columns - 1)] ?? 0;
+    const run = upToEnd - (cells[row * columns + start] ?? 0);
     // Rounding can carry a near-certain outcome a hair past 1.
-    chances[outcome] = Math.min(1, sum);
+    chances[outcome] = Math.min(1, (chances[outcome] ?? 0) + run);
   }
   return { market, line, chances };
 }
@@ -62,18 +71,25 @@ export function priceMarket(
   market: MarketId,
   line: number | null,
 ): MarketEstimate {
-  return price(RULES[market].view.chances(distribution), market, line);
+  return price(runningSums(RULES[market].view.chances(distribution)), market, line);
 }
 
-/** Every line of every market, in the contract's order. */
-export function priceMarkets(distribution: ScoreDistribution): MarketEstimate[] {
-  const grids = new Map<View, Grid>();
-  const estimates: MarketEstimate[] = [];
-  for (const market of MARKET_IDS) {
+export type MarketLine = Omit<MarketEstimate, 'chances'>;
+
+const EVERY_LINE = MARKET_IDS.flatMap((market) =>
+  MARKETS[market].lines.map((line): MarketLine => ({ market, line })),
+);
+
+/** Every line of every market in the contract's order, unless fewer are asked for. */
+export function priceMarkets(
+  distribution: ScoreDistribution,
+  lines = EVERY_LINE,
+): MarketEstimate[] {
+  const sumsByView = new Map<View, Grid>();
+  return lines.map(({ market, line }) => {
     const { view } = RULES[market];
-    const grid = grids.get(view) ?? view.chances(distribution);
-    grids.set(view, grid);
-    for (const line of MARKETS[market].lines) estimates.push(price(grid, market, line));
-  }
-  return estimates;
+    let sums = sumsByView.get(view);
+    if (!sums) sumsByView.set(view, (sums = runningSums(view.chances(distribution))));
+    return price(sums, market, line);
+  });
 }

@@ -1,16 +1,29 @@
 import type { ResultChances } from '@fmp/contract/estimates';
+import type { Odds } from '@fmp/contract/odds';
 import type { Pair } from '@fmp/contract/primitives';
 import { boundedRate, LOW_SCORE_DEPENDENCE } from '../scores/distribution.ts';
+import { powerChances } from './margin.ts';
 
 const TOLERANCE = 1e-4;
 const MAX_STEPS = 30;
+const USUAL_TOTAL = 2.7;
 const TOTAL_RANGE = { min: 0.4, max: 9 };
+
+// The margin of victory is nearly normal, with the total rate as its variance. So the chance of a
+// draw falls as a power of the total, and home less away is a tanh of the standardised margin.
+const TOTAL_PER_DRAW = 1.5;
+const MARGIN_PER_LEAD = 1.22;
 
 const boundedTotal = (total: number) => Math.min(TOTAL_RANGE.max, Math.max(TOTAL_RANGE.min, total));
 
+/** Roughly the chance of a home win less that of an away win. */
+export function expectedResult([home, away]: Pair): number {
+  return Math.tanh((home - away) / (MARGIN_PER_LEAD * Math.sqrt(home + away)));
+}
+
 /** The low-score correction moves nothing across 2.5, so the total is plain Poisson there. */
 function totalForOver(over: number): number {
-  let total = 2.7;
+  let total = USUAL_TOTAL;
   for (let step = 0; step < MAX_STEPS; step++) {
     const none = Math.exp(-total);
     const two = (none * total * total) / 2;
@@ -22,7 +35,7 @@ function totalForOver(over: number): number {
 }
 
 /** The chance of a draw, and of a home win less an away win, in one pass that builds no grid. */
-function drawAndLead(homeRate: number, awayRate: number): Pair {
+function drawAndLead(homeRate: number, awayRate: number): { draw: number; lead: number } {
   let home = Math.exp(-homeRate);
   let away = Math.exp(-awayRate);
   let draw = -2 * LOW_SCORE_DEPENDENCE * home * homeRate * away * awayRate;
@@ -35,28 +48,40 @@ function drawAndLead(homeRate: number, awayRate: number): Pair {
     home *= homeRate / goals;
     away *= awayRate / goals;
   }
-  return [draw, lead];
+  return { draw, lead };
 }
 
 /**
- * The goal rates that come closest to these chances. Their difference is set by home against away,
- * and their sum by the chance of over 2.5 goals or, without one, by that of a draw.
+ * The goal rates that come closest to these chances. Their difference is set by home against away.
+ * Their sum is set by the chance of over 2.5 goals, moved `drawWeight` of the way to what the draw
+ * implies, or by the draw alone.
  */
-export function impliedRates([home, draw, away]: ResultChances, over?: number): Pair {
-  let total = over === undefined ? 2.7 : totalForOver(over);
-  let difference = 1.3 * Math.sqrt(total) * Math.atanh(home - away);
+export function impliedRates(
+  [home, draw, away]: ResultChances,
+  over?: number,
+  drawWeight = 0,
+): Pair {
+  const weight = over === undefined ? 1 : drawWeight;
+  const wantedLead = Math.atanh(home - away);
+  const firstTotal = over === undefined ? USUAL_TOTAL : totalForOver(over);
+  let logShift = 0;
+  let margin = MARGIN_PER_LEAD * wantedLead;
   for (let step = 0; ; step++) {
-    const homeRate = boundedRate((total + difference) / 2);
-    const awayRate = boundedRate((total - difference) / 2);
-    const [ourDraw, ourLead] = drawAndLead(homeRate, awayRate);
-    const leadMiss = Math.atanh(home - away) - Math.atanh(ourLead);
-    const drawMiss = over === undefined ? Math.log(ourDraw / draw) : 0;
-    if (Math.abs(leadMiss) + Math.abs(drawMiss) < TOLERANCE || step === MAX_STEPS) {
+    const total = boundedTotal(firstTotal * Math.exp(logShift));
+    const homeRate = boundedRate((total + margin * Math.sqrt(total)) / 2);
+    const awayRate = boundedRate((total - margin * Math.sqrt(total)) / 2);
+    const ours = drawAndLead(homeRate, awayRate);
+    const leadMiss = wantedLead - Math.atanh(ours.lead);
+    const totalMiss = weight * (logShift + TOTAL_PER_DRAW * Math.log(ours.draw / draw)) - logShift;
+    if (Math.abs(leadMiss) + Math.abs(totalMiss) < TOLERANCE || step === MAX_STEPS) {
       return [homeRate, awayRate];
     }
-    // The margin of victory is nearly normal with variance `total`, which gives both slopes.
-    const spread = Math.sqrt(total);
-    total = boundedTotal(total * Math.exp(1.5 * drawMiss));
-    difference = ((homeRate - awayRate) / spread + 1.25 * leadMiss) * Math.sqrt(total);
+    logShift += totalMiss;
+    margin = (homeRate - awayRate) / Math.sqrt(total) + MARGIN_PER_LEAD * leadMiss;
   }
+}
+
+/** The goal rates that a bookmaker expected. */
+export function marketRates({ result, total }: Odds, drawWeight: number): Pair {
+  return impliedRates(powerChances(result), total && powerChances(total)[0], drawWeight);
 }

@@ -1,3 +1,13 @@
+import { completeOdds, type Odds } from '@fmp/contract/odds';
+
+/** Leaves out a set of prices that cannot have been real, such as one with a misplaced point. */
+export function believable({ result, total }: Odds): Odds | undefined {
+  const [home, draw, away] = result;
+  const checked = completeOdds({ home, draw, away, over: total?.[0], under: total?.[1] });
+  if (!('code' in checked)) return checked;
+  return checked.set === 'total' ? { result } : undefined;
+}
+
 /** Chances in proportion to the prices' inverses: what the Odds engine shows. */
 export function proportionalChances<Prices extends number[]>(prices: Prices): Prices {
   const sum = prices.reduce((total, price) => total + 1 / price, 0);

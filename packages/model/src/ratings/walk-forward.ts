@@ -1,68 +1,26 @@
+import { RATING_CONSTANTS } from './constants.ts';
 import type { Fixture } from './fixture.ts';
-import { expectedGoals, type PreMatch } from './pre-match.ts';
-import type { Estimate, League, RatingState, Team } from './state.ts';
+import { learn } from './learn.ts';
+import { type Meeting, meet } from './meeting.ts';
+import { competitionOn, type Morning } from './morning.ts';
+import type { PreMatch } from './pre-match.ts';
+import type { Competition, RatingState } from './state.ts';
 
 const DAY_MS = 86_400_000;
 
-const newLeague = (): League => ({
-  level: { mean: 0.27, variance: 0.01 },
-  homeEdge: { mean: 0.13, variance: 0.002 },
-});
-
-const newTeam = (lastDay: number): Team => ({
-  strength: { mean: 0, variance: 0.05 },
-  tempo: { mean: 0, variance: 0.01 },
-  matches: 0,
-  lastDay,
-});
-
-function rate(state: RatingState, fixture: Fixture): PreMatch {
-  const league = state.leagues[fixture.league] ?? newLeague();
-  const home = state.teams[fixture.home] ?? newTeam(0);
-  const away = state.teams[fixture.away] ?? newTeam(0);
-  return {
-    level: league.level.mean,
-    homeEdge: fixture.neutral ? 0 : league.homeEdge.mean,
-    homeAttack: home.tempo.mean + home.strength.mean,
-    homeLeak: home.tempo.mean - home.strength.mean,
-    awayAttack: away.tempo.mean + away.strength.mean,
-    awayLeak: away.tempo.mean - away.strength.mean,
-    homeMatches: home.matches,
-    awayMatches: away.matches,
-  };
-}
-
-function learn(state: RatingState, rated: [Fixture, PreMatch][]): void {
-  const lessons: { estimate: Estimate; value: number; noise: number }[] = [];
-  for (const [fixture, preMatch] of rated) {
-    if (!fixture.result) continue;
-    const day = Date.parse(fixture.date) / DAY_MS;
-    const { goals } = fixture.result;
-    const [homeRate, awayRate] = expectedGoals(preMatch);
-    const noise = 1 / (homeRate + awayRate);
-    const lead = (goals[0] - homeRate - goals[1] + awayRate) * noise;
-    const pace = (goals[0] - homeRate + goals[1] - awayRate) * noise;
-    const teach = (estimate: Estimate, miss: number) =>
-      lessons.push({ estimate, value: estimate.mean + miss, noise });
-    const league = (state.leagues[fixture.league] ??= newLeague());
-    teach(league.level, pace);
-    if (!fixture.neutral) teach(league.homeEdge, lead);
-    for (const id of [fixture.home, fixture.away]) {
-      const team = (state.teams[id] ??= newTeam(day));
-      team.strength.variance += 3e-5 * Math.min(200, day - team.lastDay);
-      team.lastDay = day;
-      team.matches++;
-      teach(team.strength, id === fixture.home ? lead : -lead);
-      teach(team.tempo, pace);
+function* byDate<F extends Fixture>(fixtures: Iterable<F>): Generator<[date: string, F[]]> {
+  let date = '';
+  let sameDay: F[] = [];
+  for (const fixture of fixtures) {
+    if (fixture.date !== date) {
+      if (fixture.date < date) throw new RangeError(`${fixture.date} was given after ${date}`);
+      if (sameDay.length > 0) yield [date, sameDay];
+      date = fixture.date;
+      sameDay = [];
     }
-    state.matches++;
-    state.goals = [state.goals[0] + goals[0], state.goals[1] + goals[1]];
+    sameDay.push(fixture);
   }
-  for (const { estimate, value, noise } of lessons) {
-    const gain = estimate.variance / (estimate.variance + noise);
-    estimate.mean += gain * (value - estimate.mean);
-    estimate.variance *= 1 - gain;
-  }
+  if (sameDay.length > 0) yield [date, sameDay];
 }
 
 /**
@@ -72,16 +30,20 @@ function learn(state: RatingState, rated: [Fixture, PreMatch][]): void {
 export function* walkForward<F extends Fixture>(
   state: RatingState,
   fixtures: Iterable<F>,
+  constants = RATING_CONSTANTS,
 ): Generator<[F, PreMatch]> {
-  let today: [F, PreMatch][] = [];
-  for (const fixture of fixtures) {
-    if (fixture.date !== today[0]?.[0].date) {
-      learn(state, today);
-      today = [];
+  for (const [date, sameDay] of byDate(fixtures)) {
+    const morning: Morning = { state, day: Date.parse(date) / DAY_MS, constants };
+    const competitions = new Map<string, Competition>();
+    const meetings: Meeting[] = [];
+    for (const fixture of sameDay) {
+      const competition =
+        competitions.get(fixture.league) ?? competitionOn(morning, fixture.league);
+      competitions.set(fixture.league, competition);
+      const meeting = meet(morning, competition, fixture);
+      meetings.push(meeting);
+      yield [fixture, meeting.preMatch];
     }
-    const rated: [F, PreMatch] = [fixture, rate(state, fixture)];
-    today.push(rated);
-    yield rated;
+    learn(morning, meetings);
   }
-  learn(state, today);
 }

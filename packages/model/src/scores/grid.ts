@@ -10,8 +10,15 @@ export interface Grid {
   cells: number[];
 }
 
+// Copying these is several times faster than filling a new array and then storing fractions in it.
+const ZEROS = [...new Float64Array(GRID_LIMIT * (GRID_LIMIT + 1)), 0.5];
+
+export function zeros(length: number): number[] {
+  return ZEROS.slice(0, length);
+}
+
 export function emptyGrid(rows: number, columns: number): Grid {
-  return { rows, columns, cells: Array<number>(rows * columns).fill(0) };
+  return { rows, columns, cells: zeros(rows * columns) };
 }
 
 /** 0 for a home win, 1 for a draw and 2 for an away win. */

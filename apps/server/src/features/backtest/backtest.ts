@@ -1,0 +1,133 @@
+import type { MarketEstimate } from '@fmp/contract/estimates';
+import { MARKET_IDS, MARKETS, type MarketId } from '@fmp/contract/markets';
+import type { Pair } from '@fmp/contract/primitives';
+import { liveChances } from '@fmp/model/live/live-chances';
+import { type MarketLine, priceMarkets } from '@fmp/model/markets/price';
+import { winningOutcomes } from '@fmp/model/markets/rules';
+import { powerChances } from '@fmp/model/odds/margin';
+import { RATING_CONSTANTS } from '@fmp/model/ratings/constants';
+import { expectedGoals } from '@fmp/model/ratings/pre-match';
+import { emptyState } from '@fmp/model/ratings/state';
+import { walkForward } from '@fmp/model/ratings/walk-forward';
+import { scoreDistribution } from '@fmp/model/scores/distribution';
+import { Scorer, winnerBits } from '@fmp/model/scoring/scorer';
+import { tiesBetweenLeagues } from './cup-ties.ts';
+import type { PlayedMatch } from './history.ts';
+import { momentsOf } from './timelines.ts';
+
+/** Our forecasts of some matches, and both ours and the bookmakers' of those that have odds. */
+export interface Comparison {
+  label: string;
+  ours: Scorer;
+  oursWithOdds: Scorer;
+  odds: Scorer;
+}
+
+type Comparisons = Map<string, Comparison>;
+
+export interface Backtest {
+  markets: Map<MarketId, Comparison>;
+  /** These three are of the match result. */
+  leagues: Comparisons;
+  groups: Comparisons;
+  inPlay: Comparisons;
+}
+
+const SCORED_MINUTES = [15, 30, 45, 60, 75, 85];
+const MAIN_LINES: Partial<Record<MarketId, number>> = {
+  asianHandicap: -0.5,
+  handicapResult: -1,
+  totalGoals: 2.5,
+  homeGoals: 1.5,
+  awayGoals: 1.5,
+};
+const SCORED_LINES = MARKET_IDS.map(
+  (market): MarketLine => ({
+    market,
+    line: MAIN_LINES[market] ?? MARKETS[market].lines[0] ?? null,
+  }),
+);
+
+/** The expected goals of each match from a date on, from earlier dates only. */
+export function forecastFrom(
+  from: string,
+  history: PlayedMatch[],
+  constants = RATING_CONSTANTS,
+): { match: PlayedMatch; goals: Pair }[] {
+  const forecasts = [];
+  for (const [match, preMatch] of walkForward(emptyState(), history, constants)) {
+    if (match.date >= from) forecasts.push({ match, goals: expectedGoals(preMatch) });
+  }
+  return forecasts;
+}
+
+function opened<Key>(comparisons: Map<Key, Comparison>, key: Key, label: string): Comparison {
+  const comparison = { label, ours: new Scorer(), oursWithOdds: new Scorer(), odds: new Scorer() };
+  comparisons.set(key, comparison);
+  return comparison;
+}
+
+const labelled = (comparisons: Comparisons, label: string) =>
+  comparisons.get(label) ?? opened(comparisons, label, label);
+
+function compare(comparison: Comparison, ours: number[], winners: number, odds?: number[]): void {
+  comparison.ours.add(ours, winners);
+  if (!odds) return;
+  comparison.oursWithOdds.add(ours, winners);
+  comparison.odds.add(odds, winners);
+}
+
+/** Prices each market's main line for each match, and scores it against what happened. */
+export function scoreForecasts(
+  forecasts: ReturnType<typeof forecastFrom>,
+  onPriced?: (match: PlayedMatch, estimates: MarketEstimate[]) => void,
+): Backtest {
+  const { markets, leagues, groups, inPlay }: Backtest = {
+    markets: new Map(),
+    leagues: new Map(),
+    groups: new Map(),
+    inPlay: new Map(),
+  };
+  const ties = tiesBetweenLeagues(forecasts.map(({ match }) => match.record));
+
+  for (const { match, goals } of forecasts) {
+    const { record, timeline } = match;
+    const score = { ht: record.score.ht, ft: match.result.goals };
+    const estimates = priceMarkets(scoreDistribution(goals), SCORED_LINES);
+    onPriced?.(match, estimates);
+
+    for (const { market, line, chances } of estimates) {
+      const won = winningOutcomes(market, line, score);
+      if (!won) continue;
+      const winners = winnerBits(MARKETS[market].outcomes, won);
+      const prices =
+        (market === 'result' && record.odds?.result) ||
+        (market === 'totalGoals' && record.odds?.total);
+      const odds = prices ? powerChances(prices) : undefined;
+      const overall = markets.get(market) ?? opened(markets, market, `${market} ${line ?? ''}`);
+      compare(overall, chances, winners, odds);
+      if (market !== 'result') continue;
+
+      const { key, name, country } = record.league;
+      compare(
+        leagues.get(key) ?? opened(leagues, key, `${country} ${name}`),
+        chances,
+        winners,
+        odds,
+      );
+      if (ties.has(record))
+        compare(labelled(groups, 'Cup ties between leagues'), chances, winners, odds);
+      if (!timeline) continue;
+      compare(labelled(groups, 'Matches with a timeline'), chances, winners, odds);
+      for (const moment of momentsOf(timeline, SCORED_MINUTES)) {
+        const live = liveChances(goals, moment);
+        compare(labelled(inPlay, 'All minutes'), live, winners);
+        compare(labelled(inPlay, `Minute ${moment.minute}`), live, winners);
+        if (moment.redCards[0] !== moment.redCards[1]) {
+          compare(labelled(inPlay, 'With a side a man down'), live, winners);
+        }
+      }
+    }
+  }
+  return { markets, leagues, groups, inPlay };
+}

@@ -1,0 +1,62 @@
+import type { Fixture, MatchResult } from '@fmp/model/ratings/fixture';
+import { ExplainedError } from '../../explained-error.ts';
+import { printable } from '../ingest/bad-input.ts';
+import type { ReadOptions } from '../ingest/files/match-file.ts';
+import { readMatchFiles } from '../ingest/files/read-files.ts';
+import type { MatchRecord } from '../ingest/match-record.ts';
+import { distinctMatches } from '../ingest/rules/distinct-matches.ts';
+import { forfeitsAmong } from '../ingest/rules/forfeits.ts';
+import { readTimelines, type Timeline } from './timelines.ts';
+
+/** A played match as the model reads it, beside all that the files say of it. */
+export interface PlayedMatch extends Fixture {
+  result: MatchResult;
+  record: MatchRecord;
+  timeline?: Timeline;
+}
+
+export interface HistoryOptions extends ReadOptions {
+  timelines?: string;
+}
+
+/** The matches that were really played, in date order. A bad file is reported and left out. */
+export async function readHistory(
+  paths: string[],
+  options: HistoryOptions = {},
+): Promise<PlayedMatch[]> {
+  const timelineOf = options.timelines ? readTimelines(options.timelines, options) : undefined;
+  const { files, refusals } = await readMatchFiles(paths, options);
+  for (const note of files.flatMap(({ notes }) => notes)) console.warn(`Note: ${printable(note)}`);
+  for (const refusal of refusals) console.error(`Refused ${refusal}`);
+  if (refusals.length > 0) process.exitCode = 1;
+
+  const records = distinctMatches(files);
+  const forfeits = forfeitsAmong(records);
+  const history: PlayedMatch[] = [];
+  for (const record of records) {
+    const { score, shots, shotsOnTarget, redCards, odds } = record;
+    if (record.status !== 'ft' || !score.ft || forfeits.has(record)) continue;
+    const timeline = timelineOf?.(record);
+    const xg = record.xg ?? timeline?.xg;
+    history.push({
+      league: `l_${record.league.key}`,
+      home: `t_${record.home.key}`,
+      away: `t_${record.away.key}`,
+      date: record.date,
+      neutral: record.neutral ?? false,
+      result: { goals: score.ft, halfTime: score.ht, shots, shotsOnTarget, xg, redCards, odds },
+      record,
+      timeline,
+    });
+  }
+  if (history.length === 0) throw new ExplainedError('No finished match was read.');
+  return history.sort((a, b) => (a.date < b.date ? -1 : Number(a.date !== b.date)));
+}
+
+export function goalsOnly(match: PlayedMatch): PlayedMatch {
+  return { ...match, result: { goals: match.result.goals } };
+}
+
+export function withoutOdds(match: PlayedMatch): PlayedMatch {
+  return { ...match, result: { ...match.result, odds: undefined } };
+}
