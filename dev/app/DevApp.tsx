@@ -2,6 +2,8 @@ import { App } from '@fmp/mobile/src/app/App';
 import type { Services } from '@fmp/mobile/src/ports/services';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { type ReactElement, useState } from 'react';
+import { linksStandIn, openLink } from './links';
+import { remindersStandIn } from './reminders';
 import { StandInDialogs } from './StandInDialogs';
 import { signInStandIn } from './sign-in';
 
@@ -10,6 +12,8 @@ function standIns(origin: string): Services {
   const keyStore = createAsyncStorage('key-store');
   return {
     apiUrl: `${origin}/api`,
+    links: linksStandIn,
+    reminders: remindersStandIn(openLink),
     signIn: signInStandIn(controlsUrl),
     tokenStore: {
       read: () => keyStore.getItem('session'),

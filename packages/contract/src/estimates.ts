@@ -22,3 +22,8 @@ export type ScorelineEstimate = v.InferOutput<typeof ScorelineEstimate>;
 /** Home, draw, away. */
 export const ResultChances = v.tuple([Probability, Probability, Probability]);
 export type ResultChances = v.InferOutput<typeof ResultChances>;
+
+/** Chances are stored and sent to five decimals. */
+export function rounded(chance: number): number {
+  return Math.round(chance * 1e5) / 1e5;
+}

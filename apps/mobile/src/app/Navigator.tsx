@@ -1,6 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { PreferenceSync } from '../features/account/PreferenceSync';
 import { AnalysesScreen } from '../features/analyses/AnalysesScreen';
 import { AnalysisInputScreen } from '../features/analyses/input/AnalysisInputScreen';
@@ -19,8 +23,10 @@ import { ScorecardScreen } from '../features/scorecard/ScorecardScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { GoalCelebrations } from '../features/tracking/GoalCelebrations';
 import { WidgetSync } from '../features/widget/WidgetSync';
+import { useServices } from '../ports/services';
 import { usePalette } from '../ui/theme';
 import { CrashGuard } from './CrashGuard';
+import { followLink } from './deep-links';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -29,9 +35,17 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigator(): ReactElement {
   const { background } = usePalette();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+  const { links } = useServices();
+  const container = useNavigationContainerRef<Routes>();
+  useEffect(() => links.subscribe((url) => followLink(container, url)), [links, container]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={container}
+      onReady={() => void links.initial().then((url) => followLink(container, url))}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, navigation }) => (
@@ -39,7 +53,7 @@ export function Navigator(): ReactElement {
         )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Match" component={MatchScreen} />
+        <Stack.Screen name="Match" component={MatchScreen} getId={({ params }) => params.matchId} />
         <Stack.Screen name="AnalysisInput" component={AnalysisInputScreen} />
         <Stack.Screen name="AnalysisResult" component={AnalysisResultScreen} />
         <Stack.Screen name="Analyses" component={AnalysesScreen} />

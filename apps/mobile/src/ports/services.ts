@@ -1,11 +1,15 @@
 import { createContext } from 'react';
 import { useProvided } from '../ui/use-provided';
+import type { Links } from './links';
+import type { Reminders } from './reminders';
 import type { SignIn } from './sign-in';
 import type { TokenStore } from './token-store';
 
 /** All that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
+  links: Links;
+  reminders: Reminders;
   signIn: SignIn;
   tokenStore: TokenStore;
 }

@@ -2,7 +2,7 @@ import type { Database, Transaction } from './database.ts';
 
 /** A transaction that waits its turn: across all processes, one of each name runs at a time. */
 export function withLock<Result>(
-  db: Database,
+  db: Database | Transaction,
   name: string,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {

@@ -28,6 +28,7 @@ model Analysis {
   awayName           String
   engine             AnalysisEngine
   source             AnalysisSource
+  sample             Boolean        @default(false)
   inputs             Jsonb
   /// Per engine: expected goals, the match result and its reasons.
   headlines          Jsonb
