@@ -2,16 +2,21 @@ import { App } from '@fmp/mobile/src/app/App';
 import type { Services } from '@fmp/mobile/src/ports/services';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { type ReactElement, useState } from 'react';
+import { billingStandIn } from './billing';
 import { linksStandIn, openLink } from './links';
 import { remindersStandIn } from './reminders';
+import { rewardedAdsStandIn } from './rewarded-ads';
 import { StandInDialogs } from './StandInDialogs';
 import { signInStandIn } from './sign-in';
 
 function standIns(origin: string): Services {
+  const apiUrl = `${origin}/api`;
   const controlsUrl = `${origin}/dev`;
   const keyStore = createAsyncStorage('key-store');
   return {
-    apiUrl: `${origin}/api`,
+    apiUrl,
+    billing: billingStandIn(controlsUrl),
+    rewardedAds: rewardedAdsStandIn(controlsUrl, apiUrl),
     links: linksStandIn,
     reminders: remindersStandIn(openLink),
     signIn: signInStandIn(controlsUrl),

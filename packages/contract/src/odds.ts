@@ -31,7 +31,7 @@ export interface OddsProblem {
 /** The inverses of real odds add up to a little over 1, or just under it for the best on offer. */
 const PLAUSIBLE_SUM = { min: 0.95, max: 1.3 };
 
-export function isPlausible(prices: number[]): boolean {
+function isPlausible(prices: number[]): boolean {
   const sum = prices.reduce((total, price) => total + 1 / price, 0);
   return sum >= PLAUSIBLE_SUM.min && sum <= PLAUSIBLE_SUM.max;
 }

@@ -1,7 +1,9 @@
 import { createContext } from 'react';
 import { useProvided } from '../ui/use-provided';
+import type { Billing } from './billing';
 import type { Links } from './links';
 import type { Reminders } from './reminders';
+import type { RewardedAds } from './rewarded-ads';
 import type { SignIn } from './sign-in';
 import type { TokenStore } from './token-store';
 
@@ -10,6 +12,8 @@ export interface Services {
   apiUrl: string;
   links: Links;
   reminders: Reminders;
+  billing: Billing;
+  rewardedAds: RewardedAds;
   signIn: SignIn;
   tokenStore: TokenStore;
 }

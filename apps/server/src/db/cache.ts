@@ -6,8 +6,8 @@ const MAX_LAG_MS = 1000;
 
 interface CacheOptions {
   max: number;
-  /** The topic whose ids are this cache's keys: a change drops those entries. */
-  keyedBy?: Topic;
+  /** The topics whose ids are this cache's keys: a change drops those entries. */
+  keyedBy?: Topic | Topic[];
   /** Topics of which any change drops every entry. */
   clearedBy?: Topic[];
 }
@@ -17,13 +17,13 @@ export type Cache<Value> = (key: string, load: () => Promise<Value>) => Promise<
 
 export function createCache<Value>(
   changes: Changes,
-  { max, keyedBy, clearedBy = [] }: CacheOptions,
+  { max, keyedBy = [], clearedBy = [] }: CacheOptions,
 ): Cache<Value> {
   // Holding the promise means that a change also drops a load which began before it.
   const entries = new LRUCache<string, Promise<Value>>({ max });
   for (const topic of clearedBy) changes.on(topic, () => entries.clear());
-  if (keyedBy) {
-    changes.on(keyedBy, (ids) => {
+  for (const topic of [keyedBy].flat()) {
+    changes.on(topic, (ids) => {
       if (ids) for (const id of ids) entries.delete(id);
       else entries.clear();
     });
