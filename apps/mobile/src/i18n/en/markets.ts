@@ -53,4 +53,6 @@ export const markets = {
     'away/draw': 'Away / Draw',
     'away/away': 'Away / Away',
   },
+  over: 'Over {{line}}',
+  under: 'Under {{line}}',
 } as const;

@@ -55,4 +55,6 @@ export const markets: Catalogue['markets'] = {
     'away/draw': 'Visit. / Empate',
     'away/away': 'Visit. / Visit.',
   },
+  over: 'Más de {{line}}',
+  under: 'Menos de {{line}}',
 };

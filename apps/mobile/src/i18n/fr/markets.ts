@@ -55,4 +55,6 @@ export const markets: Catalogue['markets'] = {
     'away/draw': 'Ext. / Nul',
     'away/away': 'Ext. / Ext.',
   },
+  over: 'Plus de {{line}}',
+  under: 'Moins de {{line}}',
 };

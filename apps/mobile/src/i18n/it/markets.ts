@@ -55,4 +55,6 @@ export const markets: Catalogue['markets'] = {
     'away/draw': 'Ospiti / Pari',
     'away/away': 'Ospiti / Ospiti',
   },
+  over: 'Più di {{line}}',
+  under: 'Meno di {{line}}',
 };

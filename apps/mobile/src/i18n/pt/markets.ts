@@ -55,4 +55,6 @@ export const markets: Catalogue['markets'] = {
     'away/draw': 'Fora / Empate',
     'away/away': 'Fora / Fora',
   },
+  over: 'Mais de {{line}}',
+  under: 'Menos de {{line}}',
 };

@@ -55,4 +55,6 @@ export const markets: Catalogue['markets'] = {
     'away/draw': 'Dep. / Ber.',
     'away/away': 'Dep. / Dep.',
   },
+  over: '{{line}} üst',
+  under: '{{line}} alt',
 };
