@@ -81,7 +81,7 @@ export const STATISTICS = [
 ] as const;
 export type Statistic = (typeof STATISTICS)[number];
 
-export const Statistics = v.record(v.picklist(STATISTICS), Pair);
+export const Statistics = v.object(v.entriesFromList(STATISTICS, v.optional(Pair)));
 export type Statistics = v.InferOutput<typeof Statistics>;
 
 /** From -1 (all away) to 1 (all home). A minute that nobody observed has no entry. */
