@@ -3,7 +3,7 @@ module.exports = {
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
   testTimeout: 120_000,
   setupFiles: ['./test/native-mocks.js'],
-  setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', './test/skia-fonts.js'],
+  setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', './test/skia.js'],
   transform: {
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },

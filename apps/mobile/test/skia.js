@@ -8,3 +8,9 @@ fonts.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(fo
 
 const makeBuilder = Skia.ParagraphBuilder.Make.bind(Skia.ParagraphBuilder);
 Skia.ParagraphBuilder.Make = (style, provider) => makeBuilder(style, provider ?? fonts);
+
+// The chart library calls path methods that Skia has deprecated, which is why Skia is pinned.
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (!/SkPath\.\w+\(\) is deprecated/.test(message)) warn(message, ...rest);
+};
