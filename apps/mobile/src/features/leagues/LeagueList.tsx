@@ -1,3 +1,100 @@
-export function LeagueList(): null {
-  return null;
+import { listLeagues } from '@fmp/contract/leagues';
+import type { League } from '@fmp/contract/matches';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApiQuery } from '../../api/use-api';
+import { useCountryName } from '../../i18n/countries';
+import { useFormat } from '../../i18n/format';
+import { searchFor } from '../../i18n/search';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/layout';
+import { QueryList } from '../../ui/QueryList';
+import { SearchField } from '../../ui/SearchField';
+import { LeagueRow } from './LeagueRow';
+import { useStarredLeagues } from './use-starred-leagues';
+
+/** Without a league, it is its section's heading. */
+interface Item {
+  section: 'starred' | 'all';
+  league?: League;
+  isLast: boolean;
 }
+
+function itemsOf(section: Item['section'], leagues: League[]): Item[] {
+  if (leagues.length === 0) return [];
+  return [undefined, ...leagues].map((league) => ({
+    section,
+    league,
+    isLast: league === leagues.at(-1),
+  }));
+}
+
+export function LeagueList(): ReactElement {
+  const { t } = useTranslation('leagues');
+  const countryName = useCountryName();
+  const { compare } = useFormat();
+  const starred = useStarredLeagues();
+  const query = useApiQuery(listLeagues, {});
+  const [search, setSearch] = useState('');
+
+  const sorted = useMemo(
+    () =>
+      (query.data?.leagues ?? [])
+        .map((league) => ({ league, country: countryName(league.country) }))
+        .sort(
+          (a, b) =>
+            +a.league.sample - +b.league.sample ||
+            compare(a.country, b.country) ||
+            compare(a.league.name, b.league.name),
+        ),
+    [query.data, countryName, compare],
+  );
+  const items = useMemo(() => {
+    const isWanted = searchFor(search);
+    const found = sorted
+      .filter(({ league, country }) => isWanted(`${league.name} ${country}`))
+      .map(({ league }) => league);
+    const favourites = search ? [] : found.filter(({ id }) => starred.includes(id));
+    return [...itemsOf('starred', favourites), ...itemsOf('all', found)];
+  }, [sorted, search, starred]);
+  const emptiness = search ? 'search' : 'list';
+
+  return (
+    <>
+      <View style={layout.toolbar}>
+        <SearchField label={t('search')} value={search} onChange={setSearch} />
+      </View>
+      <QueryList
+        key={search}
+        query={query}
+        data={items}
+        keyExtractor={({ section, league }) => `${section} ${league?.id}`}
+        getItemType={({ league }) => (league ? 'league' : 'heading')}
+        renderItem={({ item: { section, league, isLast } }) =>
+          league ? (
+            <LeagueRow league={league} isStarred={starred.includes(league.id)} isLast={isLast} />
+          ) : (
+            <Card
+              title={t(section)}
+              aside={starred.length === 0 ? t('starHint') : undefined}
+              style={styles.heading}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="trophy-outline"
+            title={t(`empty.${emptiness}.title`)}
+            hint={t(`empty.${emptiness}.hint`)}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

@@ -1,0 +1,5 @@
+import type { ClubInfo, Info } from '@fmp/contract/info';
+
+export interface ClubViewProps extends Pick<Info, 'pastSeason'> {
+  club: ClubInfo;
+}

@@ -1,0 +1,78 @@
+import type { Insights, Note } from '@fmp/contract/insights';
+import { SIDES, type Side } from '@fmp/contract/primitives';
+import { tally } from '../leagues/tally.ts';
+import { distinctByRarity } from './finding.ts';
+import type { Played } from './history.ts';
+import { type TimedGoal, timingsOf } from './timing.ts';
+import { type Sample, TRAIT_RULES, trendsIn } from './trends.ts';
+
+/** A note stands out if an ordinary club would do as much at most this often. */
+const UNUSUAL = 0.1;
+const MOST_STANDOUTS = 8;
+const RECORD_LENGTH = 5;
+
+interface History {
+  neutral: boolean;
+  lastYear: Record<Side, Played[]>;
+  meetings: Record<Side, Played[]>;
+  timedGoals: TimedGoal[];
+}
+
+function samplesOf({ neutral, lastYear, meetings }: History): Sample[] {
+  const atVenue = (side: Side): Sample => ({
+    side,
+    scope: side,
+    matches: lastYear[side].filter((match) => match.side === side && !match.neutral),
+  });
+  // Meetings are told once, from the side of the club that has won more of them.
+  const { won, lost } = tally(meetings.home.slice(0, RECORD_LENGTH));
+  const stronger = lost > won ? 'away' : 'home';
+  return [
+    ...SIDES.map((side): Sample => ({ side, scope: 'all', matches: lastYear[side] })),
+    ...(neutral ? [] : SIDES.map(atVenue)),
+    { side: stronger, scope: 'meetings', matches: meetings[stronger] },
+  ];
+}
+
+function recordOf({ side, scope, matches }: Sample, standouts: Note[]): Note[] {
+  const isTold = standouts.some(
+    (note) =>
+      note.kind === 'trend' &&
+      note.side === side &&
+      note.scope === scope &&
+      TRAIT_RULES[note.trait].topics.includes('results'),
+  );
+  if (isTold || matches.length < 2) return [];
+  return [{ kind: 'record', side, scope, ...tally(matches.slice(0, RECORD_LENGTH)) }];
+}
+
+function lastMeetingOf({ meetings }: History): Note[] {
+  for (const side of SIDES) {
+    const [last] = meetings[side];
+    if (!last || last.scored < last.conceded) continue;
+    const { date, scored, conceded } = last;
+    return [{ kind: 'lastMeeting', side, date, scored, conceded }];
+  }
+  return [];
+}
+
+export function notesFrom(history: History): Pick<Insights, 'standouts' | 'background'> {
+  const samples = samplesOf(history);
+  const findings = distinctByRarity([
+    ...samples.flatMap(trendsIn),
+    ...SIDES.flatMap((side) => timingsOf(side, history.lastYear[side], history.timedGoals)),
+  ]);
+  const standouts = findings
+    .filter(({ chance }) => chance <= UNUSUAL)
+    .slice(0, MOST_STANDOUTS)
+    .map(({ note }) => note);
+  const ordinary = findings.slice(standouts.length).map(({ note }) => note);
+  return {
+    standouts,
+    background: [
+      ...samples.flatMap((sample) => recordOf(sample, standouts)),
+      ...lastMeetingOf(history),
+      ...ordinary.filter(({ kind }) => kind === 'timing'),
+    ],
+  };
+}
