@@ -1,9 +1,13 @@
 import { endpoint } from './endpoint.ts';
-import { MatchList, type MatchStatus } from './matches.ts';
+import { type Match, MatchList, type MatchStatus } from './matches.ts';
 import { IdParams } from './primitives.ts';
 
 /** Nothing more will happen in such a match. A postponed one is still to be played. */
 export const FINISHED: readonly MatchStatus[] = ['ft', 'cancelled'];
+
+export function isFinished({ status }: Match): boolean {
+  return FINISHED.includes(status);
+}
 
 export const FINISHED_KEPT_HOURS = 48;
 

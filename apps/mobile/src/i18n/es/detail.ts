@@ -1,3 +1,129 @@
 import type { Catalogue } from '../catalogue';
 
-export const detail: Catalogue['detail'] = {};
+export const detail: Catalogue['detail'] = {
+  title: 'Partido',
+  info: 'Info',
+  insights: 'Claves',
+  goal: 'Gol',
+  redCard: 'Tarjeta roja',
+  sections: {
+    summary: 'Resumen',
+    lineups: 'Alineaciones',
+    statistics: 'Estadísticas',
+  },
+  head: {
+    shootOut: 'Penaltis {{score}}',
+    ninety: '90 min {{score}}',
+    startsIn: 'En {{minutes}} min',
+  },
+  chances: {
+    now: 'Probabilidades ahora',
+    story: 'Así cambiaron las probabilidades',
+    before: 'Probabilidades al inicio',
+    atKickOff: '{{figures}} al inicio',
+    basis: 'Para los 90 minutos, según la estimación estadística sin editar.',
+    yourAnalysis: 'Tu análisis',
+    locked: 'Analiza este partido para ver cómo cambian sus probabilidades en directo.',
+  },
+  pressure: {
+    title: 'Presión',
+    none: 'Ningún minuto con datos',
+    covers_one: 'Cubre el minuto {{ranges}}',
+    covers_other: 'Cubre los minutos {{ranges}}',
+    and: '{{first}} y {{last}}',
+    summary: 'Porcentaje de minutos con dominio: {{home}}, {{away}}',
+  },
+  events: {
+    title: 'Incidencias',
+    whistle: {
+      ht: 'Descanso',
+      ft: 'Tiempo reglamentario',
+      et: 'Tras la prórroga',
+    },
+    goal: {
+      open: 'Gol',
+      penalty: 'Gol de penalti',
+      own: 'Gol en propia puerta',
+    },
+    card: {
+      yellow: 'Tarjeta amarilla',
+      secondYellow: 'Segunda amarilla',
+      red: 'Tarjeta roja',
+    },
+    sub: 'Cambio',
+    missedPenalty: 'Penalti fallado',
+    var: {
+      goalCancelled: 'VAR: gol anulado',
+      goalConfirmed: 'VAR: gol válido',
+      penaltyAwarded: 'VAR: penalti señalado',
+      penaltyCancelled: 'VAR: penalti anulado',
+      cardUpgraded: 'VAR: la tarjeta pasa a roja',
+      cardCancelled: 'VAR: tarjeta retirada',
+      review: 'Revisión del VAR',
+    },
+    other: {
+      goal: 'Asistencia: {{player}}',
+      sub: 'Sale: {{player}}',
+    },
+  },
+  lineups: {
+    starters: 'Titulares',
+    substitutes: 'Suplentes',
+    coach: 'Entrenador: {{name}}',
+    missing: 'Sin alineación',
+    goalkeeper: 'Portero',
+    defender: 'Defensa',
+    midfielder: 'Centrocampista',
+    forward: 'Delantero',
+  },
+  statistics: {
+    xg: 'Goles esperados (xG)',
+    possession: 'Posesión',
+    shots: 'Remates',
+    shotsOnTarget: 'Remates a puerta',
+    shotsOffTarget: 'Remates fuera',
+    shotsBlocked: 'Remates bloqueados',
+    shotsInsideBox: 'Remates dentro del área',
+    shotsOutsideBox: 'Remates desde fuera del área',
+    corners: 'Córneres',
+    saves: 'Paradas',
+    passes: 'Pases',
+    passesAccurate: 'Pases completados',
+    passAccuracy: 'Precisión de pase',
+    fouls: 'Faltas',
+    offsides: 'Fueras de juego',
+    yellowCards: 'Tarjetas amarillas',
+    redCards: 'Tarjetas rojas',
+  },
+  empty: {
+    notStarted: {
+      title: 'El partido aún no ha empezado',
+      hint: 'Aquí verás los goles, las tarjetas y la presión. Mientras tanto, mira cómo llegan los equipos.',
+    },
+    quiet: {
+      title: 'Aún no hay incidencias',
+      hint: 'Esta página se actualiza sola. Algunas competiciones solo informan del marcador.',
+    },
+    uncovered: {
+      title: 'No hay incidencias de este partido',
+      hint: 'Tenemos el resultado, pero no los goleadores ni las tarjetas.',
+    },
+    postponed: {
+      title: 'Este partido se ha aplazado',
+      hint: 'Síguelo para ver la nueva fecha cuando se conozca.',
+    },
+    cancelled: {
+      title: 'Este partido se ha cancelado',
+      hint: 'Vuelve atrás para elegir otro partido.',
+    },
+    lineups: {
+      title: 'Sin alineaciones',
+      hint: 'Suelen conocerse en la hora previa al partido.',
+    },
+    statistics: {
+      title: 'Sin estadísticas',
+      hint: 'Aparecerán cuando empiece el partido.',
+    },
+    notProvided: 'No las hemos recibido para este partido.',
+  },
+};

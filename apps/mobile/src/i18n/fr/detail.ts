@@ -1,3 +1,129 @@
 import type { Catalogue } from '../catalogue';
 
-export const detail: Catalogue['detail'] = {};
+export const detail: Catalogue['detail'] = {
+  title: 'Match',
+  info: 'Infos',
+  insights: 'Tendances',
+  goal: 'But',
+  redCard: 'Carton rouge',
+  sections: {
+    summary: 'Résumé',
+    lineups: 'Compos',
+    statistics: 'Statistiques',
+  },
+  head: {
+    shootOut: 'Tirs au but {{score}}',
+    ninety: '90 min {{score}}',
+    startsIn: 'Dans {{minutes}} min',
+  },
+  chances: {
+    now: 'Chances en direct',
+    story: 'L’évolution des chances',
+    before: 'Chances au coup d’envoi',
+    atKickOff: '{{figures}} au coup d’envoi',
+    basis: 'Sur 90 minutes, d’après l’estimation statistique non modifiée.',
+    yourAnalysis: 'Votre analyse',
+    locked: 'Analysez ce match pour voir les chances évoluer en direct.',
+  },
+  pressure: {
+    title: 'Pression',
+    none: 'Aucune minute couverte',
+    covers_one: 'Couvre la minute {{ranges}}',
+    covers_other: 'Couvre les minutes {{ranges}}',
+    and: '{{first}} et {{last}}',
+    summary: 'Part des minutes de domination : {{home}}, {{away}}',
+  },
+  events: {
+    title: 'Temps forts',
+    whistle: {
+      ht: 'Mi-temps',
+      ft: 'Temps réglementaire',
+      et: 'Après prolongation',
+    },
+    goal: {
+      open: 'But',
+      penalty: 'But sur penalty',
+      own: 'Contre son camp',
+    },
+    card: {
+      yellow: 'Carton jaune',
+      secondYellow: 'Second carton jaune',
+      red: 'Carton rouge',
+    },
+    sub: 'Remplacement',
+    missedPenalty: 'Penalty manqué',
+    var: {
+      goalCancelled: 'VAR : but refusé',
+      goalConfirmed: 'VAR : but accordé',
+      penaltyAwarded: 'VAR : penalty accordé',
+      penaltyCancelled: 'VAR : penalty annulé',
+      cardUpgraded: 'VAR : carton changé en rouge',
+      cardCancelled: 'VAR : carton annulé',
+      review: 'Vérification VAR',
+    },
+    other: {
+      goal: 'Passe décisive : {{player}}',
+      sub: 'Sortie : {{player}}',
+    },
+  },
+  lineups: {
+    starters: 'Titulaires',
+    substitutes: 'Remplaçants',
+    coach: 'Entraîneur : {{name}}',
+    missing: 'Composition non communiquée',
+    goalkeeper: 'Gardien',
+    defender: 'Défenseur',
+    midfielder: 'Milieu',
+    forward: 'Attaquant',
+  },
+  statistics: {
+    xg: 'Buts attendus (xG)',
+    possession: 'Possession',
+    shots: 'Tirs',
+    shotsOnTarget: 'Tirs cadrés',
+    shotsOffTarget: 'Tirs non cadrés',
+    shotsBlocked: 'Tirs contrés',
+    shotsInsideBox: 'Tirs dans la surface',
+    shotsOutsideBox: 'Tirs hors de la surface',
+    corners: 'Corners',
+    saves: 'Arrêts',
+    passes: 'Passes',
+    passesAccurate: 'Passes réussies',
+    passAccuracy: 'Précision des passes',
+    fouls: 'Fautes',
+    offsides: 'Hors-jeu',
+    yellowCards: 'Cartons jaunes',
+    redCards: 'Cartons rouges',
+  },
+  empty: {
+    notStarted: {
+      title: 'Le match n’a pas commencé',
+      hint: 'Les buts, les cartons et la pression s’afficheront ici. En attendant, consultez la forme des équipes.',
+    },
+    quiet: {
+      title: 'Aucun temps fort pour l’instant',
+      hint: 'Cette page s’actualise toute seule. Certaines compétitions ne fournissent que le score.',
+    },
+    uncovered: {
+      title: 'Aucun temps fort pour ce match',
+      hint: 'Nous avons le résultat, mais pas les buteurs ni les cartons.',
+    },
+    postponed: {
+      title: 'Ce match est reporté',
+      hint: 'Suivez-le pour voir sa nouvelle date dès qu’elle sera fixée.',
+    },
+    cancelled: {
+      title: 'Ce match est annulé',
+      hint: 'Revenez en arrière pour choisir un autre match.',
+    },
+    lineups: {
+      title: 'Pas de compositions',
+      hint: 'Elles arrivent en général dans l’heure qui précède le match.',
+    },
+    statistics: {
+      title: 'Pas de statistiques',
+      hint: 'Elles démarrent au coup d’envoi.',
+    },
+    notProvided: 'Nous n’en avons pas reçu pour ce match.',
+  },
+};

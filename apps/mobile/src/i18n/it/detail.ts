@@ -1,3 +1,129 @@
 import type { Catalogue } from '../catalogue';
 
-export const detail: Catalogue['detail'] = {};
+export const detail: Catalogue['detail'] = {
+  title: 'Partita',
+  info: 'Info',
+  insights: 'Spunti',
+  goal: 'Gol',
+  redCard: 'Cartellino rosso',
+  sections: {
+    summary: 'Riepilogo',
+    lineups: 'Formazioni',
+    statistics: 'Statistiche',
+  },
+  head: {
+    shootOut: 'Rigori {{score}}',
+    ninety: '90 min {{score}}',
+    startsIn: 'Tra {{minutes}} min',
+  },
+  chances: {
+    now: 'Probabilità ora',
+    story: 'Come sono cambiate le probabilità',
+    before: 'Probabilità al calcio d’inizio',
+    atKickOff: '{{figures}} all’inizio',
+    basis: 'Sui 90 minuti, in base alla stima statistica non modificata.',
+    yourAnalysis: 'La tua analisi',
+    locked: 'Analizza questa partita per vedere le probabilità cambiare in diretta.',
+  },
+  pressure: {
+    title: 'Pressione',
+    none: 'Nessun minuto coperto',
+    covers_one: 'Copre il minuto {{ranges}}',
+    covers_other: 'Copre i minuti {{ranges}}',
+    and: '{{first}} e {{last}}',
+    summary: 'Quota di minuti di predominio: {{home}}, {{away}}',
+  },
+  events: {
+    title: 'Cronaca',
+    whistle: {
+      ht: 'Intervallo',
+      ft: 'Tempi regolamentari',
+      et: 'Dopo i supplementari',
+    },
+    goal: {
+      open: 'Gol',
+      penalty: 'Gol su rigore',
+      own: 'Autogol',
+    },
+    card: {
+      yellow: 'Cartellino giallo',
+      secondYellow: 'Secondo giallo',
+      red: 'Cartellino rosso',
+    },
+    sub: 'Sostituzione',
+    missedPenalty: 'Rigore sbagliato',
+    var: {
+      goalCancelled: 'VAR: gol annullato',
+      goalConfirmed: 'VAR: gol convalidato',
+      penaltyAwarded: 'VAR: rigore assegnato',
+      penaltyCancelled: 'VAR: rigore revocato',
+      cardUpgraded: 'VAR: il cartellino diventa rosso',
+      cardCancelled: 'VAR: cartellino revocato',
+      review: 'Controllo VAR',
+    },
+    other: {
+      goal: 'Assist: {{player}}',
+      sub: 'Esce: {{player}}',
+    },
+  },
+  lineups: {
+    starters: 'Titolari',
+    substitutes: 'Panchina',
+    coach: 'Allenatore: {{name}}',
+    missing: 'Formazione non disponibile',
+    goalkeeper: 'Portiere',
+    defender: 'Difensore',
+    midfielder: 'Centrocampista',
+    forward: 'Attaccante',
+  },
+  statistics: {
+    xg: 'Gol attesi (xG)',
+    possession: 'Possesso palla',
+    shots: 'Tiri',
+    shotsOnTarget: 'Tiri in porta',
+    shotsOffTarget: 'Tiri fuori',
+    shotsBlocked: 'Tiri respinti',
+    shotsInsideBox: 'Tiri da dentro l’area',
+    shotsOutsideBox: 'Tiri da fuori area',
+    corners: 'Calci d’angolo',
+    saves: 'Parate',
+    passes: 'Passaggi',
+    passesAccurate: 'Passaggi riusciti',
+    passAccuracy: 'Precisione dei passaggi',
+    fouls: 'Falli',
+    offsides: 'Fuorigioco',
+    yellowCards: 'Cartellini gialli',
+    redCards: 'Cartellini rossi',
+  },
+  empty: {
+    notStarted: {
+      title: 'La partita non è ancora iniziata',
+      hint: 'Qui compariranno gol, cartellini e pressione. Intanto guarda la forma delle squadre.',
+    },
+    quiet: {
+      title: 'Ancora nessun evento',
+      hint: 'Questa pagina si aggiorna da sola. Alcuni tornei forniscono solo il risultato.',
+    },
+    uncovered: {
+      title: 'Nessuna cronaca per questa partita',
+      hint: 'Abbiamo il risultato, ma non marcatori e cartellini.',
+    },
+    postponed: {
+      title: 'Questa partita è stata rinviata',
+      hint: 'Seguila per vedere la nuova data appena sarà fissata.',
+    },
+    cancelled: {
+      title: 'Questa partita è stata annullata',
+      hint: 'Torna indietro per scegliere un’altra partita.',
+    },
+    lineups: {
+      title: 'Nessuna formazione',
+      hint: 'Di solito arrivano nell’ora che precede la partita.',
+    },
+    statistics: {
+      title: 'Nessuna statistica',
+      hint: 'Partono con il calcio d’inizio.',
+    },
+    notProvided: 'Non ne abbiamo ricevute per questa partita.',
+  },
+};

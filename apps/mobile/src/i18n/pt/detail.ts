@@ -1,3 +1,129 @@
 import type { Catalogue } from '../catalogue';
 
-export const detail: Catalogue['detail'] = {};
+export const detail: Catalogue['detail'] = {
+  title: 'Jogo',
+  info: 'Info',
+  insights: 'Destaques',
+  goal: 'Gol',
+  redCard: 'Cartão vermelho',
+  sections: {
+    summary: 'Resumo',
+    lineups: 'Escalações',
+    statistics: 'Estatísticas',
+  },
+  head: {
+    shootOut: 'Pênaltis {{score}}',
+    ninety: '90 min {{score}}',
+    startsIn: 'Em {{minutes}} min',
+  },
+  chances: {
+    now: 'Chances agora',
+    story: 'Como as chances mudaram',
+    before: 'Chances no início',
+    atKickOff: '{{figures}} no início',
+    basis: 'Para os 90 minutos, com base na estimativa estatística sem edições.',
+    yourAnalysis: 'Sua análise',
+    locked: 'Analise este jogo para ver as chances mudarem ao vivo.',
+  },
+  pressure: {
+    title: 'Pressão',
+    none: 'Nenhum minuto coberto',
+    covers_one: 'Cobre o minuto {{ranges}}',
+    covers_other: 'Cobre os minutos {{ranges}}',
+    and: '{{first}} e {{last}}',
+    summary: 'Parcela dos minutos com domínio: {{home}}, {{away}}',
+  },
+  events: {
+    title: 'Lances',
+    whistle: {
+      ht: 'Intervalo',
+      ft: 'Tempo normal',
+      et: 'Após a prorrogação',
+    },
+    goal: {
+      open: 'Gol',
+      penalty: 'Gol de pênalti',
+      own: 'Gol contra',
+    },
+    card: {
+      yellow: 'Cartão amarelo',
+      secondYellow: 'Segundo amarelo',
+      red: 'Cartão vermelho',
+    },
+    sub: 'Substituição',
+    missedPenalty: 'Pênalti perdido',
+    var: {
+      goalCancelled: 'VAR: gol anulado',
+      goalConfirmed: 'VAR: gol confirmado',
+      penaltyAwarded: 'VAR: pênalti marcado',
+      penaltyCancelled: 'VAR: pênalti anulado',
+      cardUpgraded: 'VAR: cartão mudado para vermelho',
+      cardCancelled: 'VAR: cartão anulado',
+      review: 'Revisão do VAR',
+    },
+    other: {
+      goal: 'Assistência: {{player}}',
+      sub: 'Sai: {{player}}',
+    },
+  },
+  lineups: {
+    starters: 'Titulares',
+    substitutes: 'Reservas',
+    coach: 'Técnico: {{name}}',
+    missing: 'Sem escalação',
+    goalkeeper: 'Goleiro',
+    defender: 'Defensor',
+    midfielder: 'Meio-campista',
+    forward: 'Atacante',
+  },
+  statistics: {
+    xg: 'Gols esperados (xG)',
+    possession: 'Posse de bola',
+    shots: 'Finalizações',
+    shotsOnTarget: 'Finalizações no gol',
+    shotsOffTarget: 'Finalizações para fora',
+    shotsBlocked: 'Finalizações bloqueadas',
+    shotsInsideBox: 'Finalizações na área',
+    shotsOutsideBox: 'Finalizações de fora da área',
+    corners: 'Escanteios',
+    saves: 'Defesas',
+    passes: 'Passes',
+    passesAccurate: 'Passes certos',
+    passAccuracy: 'Precisão dos passes',
+    fouls: 'Faltas',
+    offsides: 'Impedimentos',
+    yellowCards: 'Cartões amarelos',
+    redCards: 'Cartões vermelhos',
+  },
+  empty: {
+    notStarted: {
+      title: 'O jogo ainda não começou',
+      hint: 'Gols, cartões e pressão vão aparecer aqui. Enquanto isso, veja a fase dos times.',
+    },
+    quiet: {
+      title: 'Nenhum lance por enquanto',
+      hint: 'Esta página se atualiza sozinha. Algumas competições informam só o placar.',
+    },
+    uncovered: {
+      title: 'Não há lances deste jogo',
+      hint: 'Temos o resultado, mas não os autores dos gols nem os cartões.',
+    },
+    postponed: {
+      title: 'Este jogo foi adiado',
+      hint: 'Siga o jogo para ver a nova data quando for definida.',
+    },
+    cancelled: {
+      title: 'Este jogo foi cancelado',
+      hint: 'Volte para escolher outro jogo.',
+    },
+    lineups: {
+      title: 'Sem escalações',
+      hint: 'Costumam sair na hora que antecede o jogo.',
+    },
+    statistics: {
+      title: 'Sem estatísticas',
+      hint: 'Elas começam quando a bola rolar.',
+    },
+    notProvided: 'Não recebemos esses dados para este jogo.',
+  },
+};

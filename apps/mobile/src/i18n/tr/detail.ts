@@ -1,3 +1,129 @@
 import type { Catalogue } from '../catalogue';
 
-export const detail: Catalogue['detail'] = {};
+export const detail: Catalogue['detail'] = {
+  title: 'Maç',
+  info: 'Bilgi',
+  insights: 'İçgörüler',
+  goal: 'Gol',
+  redCard: 'Kırmızı kart',
+  sections: {
+    summary: 'Özet',
+    lineups: 'Kadrolar',
+    statistics: 'İstatistik',
+  },
+  head: {
+    shootOut: 'Penaltılar {{score}}',
+    ninety: '90 dk {{score}}',
+    startsIn: '{{minutes}} dk sonra',
+  },
+  chances: {
+    now: 'Anlık olasılıklar',
+    story: 'Olasılıklar nasıl değişti',
+    before: 'Maç başındaki olasılıklar',
+    atKickOff: 'Maç başında {{figures}}',
+    basis: '90 dakika için, düzenlenmemiş istatistiksel tahmine göre.',
+    yourAnalysis: 'Analizin',
+    locked: 'Olasılıkların canlı değişimini görmek için bu maçı analiz et.',
+  },
+  pressure: {
+    title: 'Baskı',
+    none: 'Hiçbir dakika için veri yok',
+    covers_one: 'Kapsanan dakika: {{ranges}}',
+    covers_other: 'Kapsanan dakikalar: {{ranges}}',
+    and: '{{first}} ve {{last}}',
+    summary: 'Üstün oynanan dakikaların payı: {{home}}, {{away}}',
+  },
+  events: {
+    title: 'Önemli anlar',
+    whistle: {
+      ht: 'İlk yarı',
+      ft: 'Normal süre',
+      et: 'Uzatmalar',
+    },
+    goal: {
+      open: 'Gol',
+      penalty: 'Penaltı golü',
+      own: 'Kendi kalesine',
+    },
+    card: {
+      yellow: 'Sarı kart',
+      secondYellow: 'İkinci sarı kart',
+      red: 'Kırmızı kart',
+    },
+    sub: 'Oyuncu değişikliği',
+    missedPenalty: 'Kaçan penaltı',
+    var: {
+      goalCancelled: 'VAR: gol iptal',
+      goalConfirmed: 'VAR: gol geçerli',
+      penaltyAwarded: 'VAR: penaltı',
+      penaltyCancelled: 'VAR: penaltı iptal',
+      cardUpgraded: 'VAR: kart kırmızıya çevrildi',
+      cardCancelled: 'VAR: kart iptal',
+      review: 'VAR incelemesi',
+    },
+    other: {
+      goal: 'Asist: {{player}}',
+      sub: 'Çıkan: {{player}}',
+    },
+  },
+  lineups: {
+    starters: 'İlk 11',
+    substitutes: 'Yedekler',
+    coach: 'Teknik direktör: {{name}}',
+    missing: 'Kadro bilgisi yok',
+    goalkeeper: 'Kaleci',
+    defender: 'Defans',
+    midfielder: 'Orta saha',
+    forward: 'Forvet',
+  },
+  statistics: {
+    xg: 'Gol beklentisi (xG)',
+    possession: 'Topla oynama',
+    shots: 'Şut',
+    shotsOnTarget: 'İsabetli şut',
+    shotsOffTarget: 'İsabetsiz şut',
+    shotsBlocked: 'Engellenen şut',
+    shotsInsideBox: 'Ceza sahası içinden şut',
+    shotsOutsideBox: 'Ceza sahası dışından şut',
+    corners: 'Korner',
+    saves: 'Kurtarış',
+    passes: 'Pas',
+    passesAccurate: 'İsabetli pas',
+    passAccuracy: 'Pas isabeti',
+    fouls: 'Faul',
+    offsides: 'Ofsayt',
+    yellowCards: 'Sarı kart',
+    redCards: 'Kırmızı kart',
+  },
+  empty: {
+    notStarted: {
+      title: 'Maç henüz başlamadı',
+      hint: 'Goller, kartlar ve baskı burada görünecek. O zamana kadar takımların formuna göz at.',
+    },
+    quiet: {
+      title: 'Henüz bildirilen bir gelişme yok',
+      hint: 'Bu sayfa kendiliğinden güncellenir. Bazı turnuvalarda yalnızca skor bildirilir.',
+    },
+    uncovered: {
+      title: 'Bu maçın önemli anları yok',
+      hint: 'Sonucu biliyoruz ama golcüler ve kartlar elimizde yok.',
+    },
+    postponed: {
+      title: 'Bu maç ertelendi',
+      hint: 'Yeni tarihi belli olunca görmek için takip et.',
+    },
+    cancelled: {
+      title: 'Bu maç iptal edildi',
+      hint: 'Başka bir maç seçmek için geri dön.',
+    },
+    lineups: {
+      title: 'Kadro bilgisi yok',
+      hint: 'Kadrolar genellikle maçtan önceki bir saat içinde açıklanır.',
+    },
+    statistics: {
+      title: 'İstatistik yok',
+      hint: 'İstatistikler maçla birlikte başlar.',
+    },
+    notProvided: 'Bu maç için elimize veri ulaşmadı.',
+  },
+};

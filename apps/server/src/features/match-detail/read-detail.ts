@@ -62,8 +62,8 @@ export function createDetailReader(
   const readStaleSince = createStaleSince(services);
   const shared = createCache<Shared>(changes, {
     max: MATCHES_KEPT,
-    keyedBy: 'match',
-    clearedBy: ['matchFacts', 'ratings'],
+    keyedBy: ['match', 'matchFacts'],
+    clearedBy: ['ratings'],
   });
 
   return async (matchId, userId) => {

@@ -1,0 +1,74 @@
+import type { MatchDetail } from '@fmp/contract/match-detail';
+import type { Lineup } from '@fmp/contract/match-facts';
+import { SIDES } from '@fmp/contract/primitives';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Card } from '../../../ui/Card';
+import { Crest } from '../../../ui/Crest';
+import { EmptyState } from '../../../ui/EmptyState';
+import { layout } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { GAP, GUTTER } from '../../../ui/theme';
+import { linesOf } from './formation';
+import { PitchHalf } from './PitchHalf';
+import { TeamSheet } from './TeamSheet';
+
+/** With larger text, five names no longer fit side by side, and the starters are listed instead. */
+const MAX_PITCH_SCALE = 1.35;
+
+function EndOfPitch({ club, lineup }: { club: string; lineup: Lineup }): ReactElement {
+  return (
+    <View accessible style={[layout.row, styles.end]}>
+      <Crest name={club} />
+      <Text variant="strong" style={layout.fill}>
+        {club}
+      </Text>
+      <Text variant="label" tone="muted">
+        {lineup.formation}
+      </Text>
+    </View>
+  );
+}
+
+export function LineupsView({ detail }: { detail: MatchDetail }): ReactElement {
+  const { t } = useTranslation('detail');
+  const { fontScale } = useWindowDimensions();
+  const { match, lineups } = detail;
+  const { home, away } = lineups;
+
+  if (!home && !away) {
+    return (
+      <EmptyState
+        icon="soccer-field"
+        title={t('empty.lineups.title')}
+        hint={t(match.status === 'scheduled' ? 'empty.lineups.hint' : 'empty.notProvided')}
+      />
+    );
+  }
+
+  const [homeLines, awayLines] = [home && linesOf(home), away && linesOf(away)];
+  const pitch = home && away && homeLines && awayLines && fontScale <= MAX_PITCH_SCALE && (
+    <Card flush>
+      <EndOfPitch club={match.home.name} lineup={home} />
+      <PitchHalf side="home" club={match.home.name} lines={homeLines} />
+      <PitchHalf side="away" club={match.away.name} lines={awayLines} />
+      <EndOfPitch club={match.away.name} lineup={away} />
+    </Card>
+  );
+  return (
+    <>
+      {pitch}
+      {SIDES.map((side) => (
+        <TeamSheet
+          key={side}
+          club={match[side].name}
+          lineup={lineups[side]}
+          listsStarters={!pitch}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ end: { paddingHorizontal: GUTTER, paddingVertical: GAP } });
