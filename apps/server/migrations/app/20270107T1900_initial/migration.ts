@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/c9576f6ccb09f8f9913b2efcf14b0964643b737e94b0d025e538d229b40f7540/contract';
-import endContract from '../../snapshots/c9576f6ccb09f8f9913b2efcf14b0964643b737e94b0d025e538d229b40f7540/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/5a811742c6fb54ae5b413f91bff012d9c77372742bdca82a3658b36912a654b4/contract';
+import endContract from '../../snapshots/5a811742c6fb54ae5b413f91bff012d9c77372742bdca82a3658b36912a654b4/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -352,6 +352,78 @@ export default class M extends Migration<never, End> {
       }),
       this.createTable({
         schema: 'public',
+        table: 'MonthTally',
+        columns: [
+          col('fingerprint', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('month', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
+          col('tallies', 'jsonb', { notNull: true, codecRef: { codecId: 'pg/jsonb@1' } }),
+        ],
+        constraints: [primaryKey(['month'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'Publication',
+        columns: [
+          col('awayTeamId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('date', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
+          col('heldUntil', 'timestamptz(3)', {
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('homeTeamId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('kickoffAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('matchId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('matchRevision', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('modelVersion', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('publishedAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('ratingRevision', 'int4', { notNull: true, codecRef: { codecId: 'pg/int4@1' } }),
+          col('sample', 'bool', { notNull: true, codecRef: { codecId: 'pg/bool@1' } }),
+        ],
+        constraints: [primaryKey(['matchId', 'date'])],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'PublishedPrediction',
+        columns: [
+          col('chances', 'float8[]', {
+            notNull: true,
+            codecRef: { codecId: 'pg/float8@1', many: true },
+          }),
+          col('date', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
+          col('line', 'float8', { notNull: true, codecRef: { codecId: 'pg/float8@1' } }),
+          col('market', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('matchId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('outcome', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('probability', 'float8', { notNull: true, codecRef: { codecId: 'pg/float8@1' } }),
+          col('settled', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('winners', 'text[]', {
+            notNull: true,
+            codecRef: { codecId: 'pg/text@1', many: true },
+          }),
+        ],
+        constraints: [
+          primaryKey(['matchId', 'date', 'market', 'line']),
+          checkExpression(
+            'PublishedPrediction_chances_elem_not_null_f872f4a5',
+            sql`array_position("chances", NULL) IS NULL`,
+          ),
+          checkExpression(
+            'PublishedPrediction_settled_check_80ddc11a',
+            sql`"settled" IN ('pending', 'hit', 'miss', 'void')`,
+          ),
+          checkExpression(
+            'PublishedPrediction_winners_elem_not_null_312fe3b8',
+            sql`array_position("winners", NULL) IS NULL`,
+          ),
+        ],
+      }),
+      this.createTable({
+        schema: 'public',
         table: 'RatingChange',
         columns: [
           col('date', 'date', { notNull: true, codecRef: { codecId: 'pg/date-string@1' } }),
@@ -564,6 +636,12 @@ export default class M extends Migration<never, End> {
       }),
       this.createIndex({
         schema: 'public',
+        table: 'Publication',
+        index: 'Publication_kickoffAt_idx_a599210f',
+        columns: ['kickoffAt'],
+      }),
+      this.createIndex({
+        schema: 'public',
         table: 'RewardGrant',
         index: 'RewardGrant_userId_idx_a489d58a',
         columns: ['userId'],
@@ -730,6 +808,27 @@ export default class M extends Migration<never, End> {
           columns: ['matchId'],
           references: { schema: 'public', table: 'Match', columns: ['id'] },
           onDelete: 'cascade',
+        },
+      }),
+      this.addForeignKey({
+        schema: 'public',
+        table: 'Publication',
+        foreignKey: {
+          name: 'Publication_matchId_fkey',
+          columns: ['matchId'],
+          references: { schema: 'public', table: 'Match', columns: ['id'] },
+          onDelete: 'cascade',
+        },
+      }),
+      this.addForeignKey({
+        schema: 'public',
+        table: 'PublishedPrediction',
+        foreignKey: {
+          name: 'PublishedPrediction_matchId_date_fkey',
+          columns: ['matchId', 'date'],
+          references: { schema: 'public', table: 'Publication', columns: ['matchId', 'date'] },
+          onDelete: 'cascade',
+          onUpdate: 'cascade',
         },
       }),
       this.addForeignKey({

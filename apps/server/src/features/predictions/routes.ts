@@ -1,6 +1,64 @@
-import type { Route } from '../../http/route.ts';
+import { filterMatches, type Ranking } from '@fmp/contract/filter';
+import { unlocks } from '@fmp/contract/plans';
+import { getHistory, getScorecard, type History, type Scorecard } from '@fmp/contract/record';
+import { createCache } from '../../db/cache.ts';
+import type { Topic } from '../../db/changes.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { PreparedReply } from '../../http/prepared-reply.ts';
+import { type Caller, type Route, route } from '../../http/route.ts';
 import type { Services } from '../../services.ts';
+import { dayBounds, localDate } from '../../time/local-day.ts';
+import { knownZone } from '../account/preferences.ts';
+import { createStaleSince } from '../matches/freshness.ts';
+import { withLeagues } from '../matches/match-view.ts';
+import { rankMatches } from './filter.ts';
+import { readHistory } from './history.ts';
+import { readScorecard } from './scorecard.ts';
 
-export function predictionRoutes(_services: Services): Route[] {
-  return [];
+function zoneOf(query: { timeZone?: string }, caller: Caller): string {
+  return knownZone(query.timeZone ?? caller.timeZone, 'query.timeZone');
+}
+
+export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'clock'>): Route[] {
+  const { db, changes, clock } = services;
+  const readStaleSince = createStaleSince(services);
+
+  /** Everybody who asks the same question shares one reply, until a topic changes. */
+  function sharedReplies<Value>(...clearedBy: Topic[]) {
+    const replies = createCache<PreparedReply<Value>>(changes, { max: 200, clearedBy });
+    return (question: unknown[], read: () => Promise<Value>) =>
+      replies(JSON.stringify(question), async () => new PreparedReply(await read()));
+  }
+  const scorecards = sharedReplies<Scorecard>('predictions');
+  const histories = sharedReplies<History>('predictions');
+  const rankings = sharedReplies<Ranking>('match', 'ratings');
+
+  return [
+    route(getScorecard, ({ query, caller }) => {
+      const { market, line, date } = query;
+      const day = dayBounds(date, zoneOf(query, caller));
+      return scorecards([market, line, day], () => readScorecard(db, query, day));
+    }),
+
+    route(getHistory, ({ query, caller }) => {
+      const { market, line, from, to } = query;
+      const zone = zoneOf(query, caller);
+      return histories([market, line, from, to, zone], () =>
+        readHistory(db, query, { from, to }, zone),
+      );
+    }),
+
+    route(filterMatches, async ({ query, caller }) => {
+      if (!unlocks(caller.plan, 'vip')) throw new ApiError('vip_required');
+      const { market, line, outcome } = query;
+      const zone = zoneOf(query, caller);
+      const date = localDate(clock.now(), zone);
+      const day = dayBounds(date, zone);
+      const staleSince = await readStaleSince();
+      return rankings([market, line, outcome, date, day, staleSince], async () => {
+        const matches = await rankMatches(db, query, day);
+        return { ...(await withLeagues(db, matches)), matches, date, staleSince };
+      });
+    }),
+  ];
 }

@@ -1,0 +1,94 @@
+import type { MarketId } from '@fmp/contract/markets';
+import { winningOutcomes } from '@fmp/model/markets/rules';
+import type { Row, Transaction } from '../../db/database.ts';
+import { inBatches } from '../ingest/store/writing.ts';
+import { pair } from '../matches/match-view.ts';
+
+const HALF_TIME_WAIT_MS = 48 * 3_600_000;
+
+type Prediction = Pick<Row<'PublishedPrediction'>, 'market' | 'line' | 'outcome'>;
+type Verdict = Pick<Row<'PublishedPrediction'>, 'settled' | 'winners'>;
+type Publication = Row<'Publication'> & { match: Row<'Match'>; predictions: Prediction[] };
+
+const PENDING: Verdict = { settled: 'pending', winners: [] };
+const VOID: Verdict = { settled: 'void', winners: [] };
+
+/** Whether the match is still the one that was predicted, and was predicted in time. */
+function stands({ match, date, homeTeamId, awayTeamId, publishedAt }: Publication): boolean {
+  if (match.status === 'postponed' || match.status === 'cancelled' || match.forfeit) return false;
+  const sameSides = match.homeTeamId === homeTeamId && match.awayTeamId === awayTeamId;
+  return sameSides && match.date === date && publishedAt < match.kickoffAt;
+}
+
+function heldUntil(match: Row<'Match'>, now: Date): Date | null {
+  const deadline = new Date(match.kickoffAt.getTime() + HALF_TIME_WAIT_MS);
+  return match.status === 'ft' && match.htHome === null && now < deadline ? deadline : null;
+}
+
+/** Depends on the match as it stands and on no earlier verdict, so a correction counts once. */
+function verdictOn(prediction: Prediction, publication: Publication, now: Date): Verdict {
+  if (!stands(publication)) return VOID;
+  const { match } = publication;
+  const ft = pair(match.ftHome, match.ftAway);
+  if (match.status !== 'ft' || !ft) return PENDING;
+
+  const { market, line, outcome } = prediction;
+  const score = { ft, ht: pair(match.htHome, match.htAway) };
+  const winners: string[] | undefined = winningOutcomes(market as MarketId, line, score);
+  if (!winners) return heldUntil(match, now) ? PENDING : VOID;
+  return { settled: winners.includes(outcome) ? 'hit' : 'miss', winners };
+}
+
+/** The publications whose match has changed, or whose wait for a half-time score is over. */
+async function readDue(tx: Transaction, now: Date): Promise<Publication[]> {
+  const due = await tx.query(
+    tx.raw.sql`
+      select distinct m.id from "Publication" p join "Match" m on m.id = p."matchId"
+      where m.revision <> p."matchRevision" or p."heldUntil" <= ${now.toISOString()}::timestamptz`
+      .returnsRow({ id: 'pg/text@1' })
+      .build(),
+  );
+  return inBatches(
+    due.map(({ id }) => id),
+    (ids) =>
+      tx.orm.public.Publication.where((publication) => publication.matchId.in(ids))
+        .include('match')
+        .include('predictions', (predictions) => predictions.select('market', 'line', 'outcome'))
+        .all(),
+  );
+}
+
+/** Settles every publication that is due, for the first time or again. Returns how many. */
+export async function settle(tx: Transaction, now: Date): Promise<number> {
+  const due = await readDue(tx, now);
+  if (due.length === 0) return 0;
+  const publications = due.map(({ matchId, date, kickoffAt, match }) => ({
+    matchId,
+    date,
+    kickoffAt: match.date === date ? match.kickoffAt : kickoffAt,
+    matchRevision: match.revision,
+    heldUntil: heldUntil(match, now),
+  }));
+  const verdicts = due.flatMap((publication) =>
+    publication.predictions.map((prediction) => ({
+      matchId: publication.matchId,
+      date: publication.date,
+      ...prediction,
+      ...verdictOn(prediction, publication, now),
+    })),
+  );
+  const { sql } = tx.raw;
+  for (const statement of [
+    sql`update "Publication" old
+      set ("kickoffAt", "matchRevision", "heldUntil") = (new."kickoffAt", new."matchRevision", new."heldUntil")
+      from json_populate_recordset(null::"Publication", ${JSON.stringify(publications)}::json) new
+      where (old."matchId", old.date) = (new."matchId", new.date)`,
+    sql`update "PublishedPrediction" old set (settled, winners) = (new.settled, new.winners)
+      from json_populate_recordset(null::"PublishedPrediction", ${JSON.stringify(verdicts)}::json) new
+      where (old."matchId", old.date, old.market, old.line) = (new."matchId", new.date, new.market, new.line)
+        and (old.settled, old.winners) <> (new.settled, new.winners)`,
+  ]) {
+    await tx.execute(statement.affectedCount().build());
+  }
+  return due.length;
+}
