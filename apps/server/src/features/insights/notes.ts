@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Insights, Note } from '@fmp/contract/insights';
 import { SIDES, type Side } from '@fmp/contract/primitives';
 import { tally } from '../leagues/tally.ts';
@@ -34,16 +35,26 @@ function samplesOf({ neutral, lastYear, meetings }: History): Sample[] {
   ];
 }
 
-function recordOf({ side, scope, matches }: Sample, standouts: Note[]): Note[] {
-  const isTold = standouts.some(
-    (note) =>
-      note.kind === 'trend' &&
-      note.side === side &&
-      note.scope === scope &&
-      TRAIT_RULES[note.trait].topics.includes('results'),
-  );
-  if (isTold || matches.length < 2) return [];
-  return [{ kind: 'record', side, scope, ...tally(matches.slice(0, RECORD_LENGTH)) }];
+/** Each sample's latest results, unless a standout or another record tells of the same matches. */
+function recordsOf(samples: Sample[], standouts: Note[]): Note[] {
+  const isTold = ({ side, scope }: Sample): boolean =>
+    standouts.some(
+      (note) =>
+        note.kind === 'trend' &&
+        note.side === side &&
+        note.scope === scope &&
+        TRAIT_RULES[note.trait].topics.includes('results'),
+    );
+  const latest = samples.map((sample) => ({
+    ...sample,
+    matches: sample.matches.slice(0, RECORD_LENGTH),
+  }));
+  return latest.flatMap((sample): Note[] => {
+    const { side, scope, matches } = sample;
+    const alike = latest.filter((other) => isDeepStrictEqual(other.matches, matches));
+    if (matches.length < 2 || alike[0] !== sample || alike.some(isTold)) return [];
+    return [{ kind: 'record', side, scope, ...tally(matches) }];
+  });
 }
 
 function lastMeetingOf({ meetings }: History): Note[] {
@@ -70,7 +81,7 @@ export function notesFrom(history: History): Pick<Insights, 'standouts' | 'backg
   return {
     standouts,
     background: [
-      ...samples.flatMap((sample) => recordOf(sample, standouts)),
+      ...recordsOf(samples, standouts),
       ...lastMeetingOf(history),
       ...ordinary.filter(({ kind }) => kind === 'timing'),
     ],
