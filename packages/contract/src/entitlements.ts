@@ -15,7 +15,8 @@ export function tierOfProduct(productId: string | null | undefined): PaidTier | 
   return PAID_TIERS.find((tier) => PRODUCT_IDS[tier] === productId);
 }
 
-const StoreId = v.picklist(['google', 'apple']);
+export const STORE_IDS = ['google', 'apple'] as const;
+const StoreId = v.picklist(STORE_IDS);
 export type StoreId = v.InferOutput<typeof StoreId>;
 
 const SubscriptionState = v.picklist([

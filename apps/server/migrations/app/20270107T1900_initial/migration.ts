@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/5a811742c6fb54ae5b413f91bff012d9c77372742bdca82a3658b36912a654b4/contract';
-import endContract from '../../snapshots/5a811742c6fb54ae5b413f91bff012d9c77372742bdca82a3658b36912a654b4/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/66df76dfc22678161f0ffff7de67a83aaeab02a84b5741cc95d15bc3fdc55dd0/contract';
+import endContract from '../../snapshots/66df76dfc22678161f0ffff7de67a83aaeab02a84b5741cc95d15bc3fdc55dd0/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -101,18 +101,37 @@ export default class M extends Migration<never, End> {
         schema: 'public',
         table: 'Entitlement',
         columns: [
+          col('checkedAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
           col('expiresAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('isTest', 'bool', { notNull: true, codecRef: { codecId: 'pg/bool@1' } }),
+          col('nextCheckAt', 'timestamptz(3)', {
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('periodEndsAt', 'timestamptz(3)', {
             notNull: true,
             codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
           }),
           col('purchaseId', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('source', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('state', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+          col('store', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('tier', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
           col('userId', 'uuid', { notNull: true, codecRef: { codecId: 'pg/uuid@1' } }),
         ],
         constraints: [
           primaryKey(['purchaseId']),
           checkExpression('Entitlement_source_check_d5c6d234', sql`"source" IN ('trial', 'store')`),
+          checkExpression(
+            'Entitlement_state_check_cf808f16',
+            sql`"state" IN ('renewing', 'cancelled', 'grace', 'hold', 'pending', 'ended', 'replaced')`,
+          ),
+          checkExpression('Entitlement_store_check_f4a5af5c', sql`"store" IN ('google', 'apple')`),
           checkExpression('Entitlement_tier_check_bdd56bcb', sql`"tier" IN ('premium', 'vip')`),
         ],
       }),
@@ -458,6 +477,19 @@ export default class M extends Migration<never, End> {
       }),
       this.createTable({
         schema: 'public',
+        table: 'RewardTicket',
+        columns: [
+          col('id', 'uuid', { notNull: true, codecRef: { codecId: 'pg/uuid@1' } }),
+          col('issuedAt', 'timestamptz(3)', {
+            notNull: true,
+            codecRef: { codecId: 'pg/timestamptz-date@1', typeParams: { precision: 3 } },
+          }),
+          col('userId', 'uuid', { notNull: true, codecRef: { codecId: 'pg/uuid@1' } }),
+        ],
+        constraints: [primaryKey(['id'])],
+      }),
+      this.createTable({
+        schema: 'public',
         table: 'Session',
         columns: [
           col('expiresAt', 'timestamptz(3)', {
@@ -589,6 +621,12 @@ export default class M extends Migration<never, End> {
       this.createIndex({
         schema: 'public',
         table: 'Entitlement',
+        index: 'Entitlement_nextCheckAt_idx_271e69e8',
+        columns: ['nextCheckAt'],
+      }),
+      this.createIndex({
+        schema: 'public',
+        table: 'Entitlement',
         index: 'Entitlement_userId_idx_a489d58a',
         columns: ['userId'],
       }),
@@ -644,6 +682,12 @@ export default class M extends Migration<never, End> {
         schema: 'public',
         table: 'RewardGrant',
         index: 'RewardGrant_userId_idx_a489d58a',
+        columns: ['userId'],
+      }),
+      this.createIndex({
+        schema: 'public',
+        table: 'RewardTicket',
+        index: 'RewardTicket_userId_idx_a489d58a',
         columns: ['userId'],
       }),
       this.createIndex({
@@ -836,6 +880,16 @@ export default class M extends Migration<never, End> {
         table: 'RewardGrant',
         foreignKey: {
           name: 'RewardGrant_userId_fkey',
+          columns: ['userId'],
+          references: { schema: 'public', table: 'User', columns: ['id'] },
+          onDelete: 'cascade',
+        },
+      }),
+      this.addForeignKey({
+        schema: 'public',
+        table: 'RewardTicket',
+        foreignKey: {
+          name: 'RewardTicket_userId_fkey',
           columns: ['userId'],
           references: { schema: 'public', table: 'User', columns: ['id'] },
           onDelete: 'cascade',

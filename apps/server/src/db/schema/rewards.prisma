@@ -9,7 +9,18 @@ model HappyHour {
   @@check(expression: sql`"creditsPerVideo" >= 2`, name: "happy_hour_pays_more")
 }
 
+/// Permission to earn from one video, taken while the user's plan has ads.
+model RewardTicket {
+  id       Uuid     @id
+  userId   Uuid
+  user     User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+  issuedAt DateTime
+
+  @@index([userId])
+}
+
 model RewardGrant {
+  /// Its ticket's id, so that a ticket pays once.
   id              Uuid     @id
   userId          Uuid
   user            User     @relation(fields: [userId], references: [id], onDelete: Cascade)
