@@ -44,6 +44,8 @@ const ScorecardEntry = v.variant('settled', [
     line: v.nullable(v.number()),
     outcome: AnyOutcome,
     probability: Probability,
+    /** What came true: one outcome, or two of a double chance. */
+    winners: v.array(AnyOutcome),
   }),
   // What was said stays hidden, because the match may yet be played.
   v.object({ match: Match, settled: v.picklist(['pending', 'void']) }),

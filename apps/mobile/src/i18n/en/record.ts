@@ -1,1 +1,64 @@
-export const record = {} as const;
+export const record = {
+  title: 'Scorecard',
+  link: {
+    title: 'Yesterday’s scorecard',
+    tally: '{{market}}: {{tally}}',
+    hint: 'Every prediction, misses included',
+  },
+  yesterday: 'Yesterday',
+  day: 'Day',
+  history: 'History',
+  market: 'Market',
+  hits_one: '{{total}} hit',
+  hits_other: '{{total}} hits',
+  misses_one: '{{total}} miss',
+  misses_other: '{{total}} misses',
+  inMatches_one: '{{hits}} in {{total}} match',
+  inMatches_other: '{{hits}} in {{total}} matches',
+  baseline: 'Always picking “{{outcome}}”: {{share}}',
+  said: 'We said: {{outcome}} · {{chance}}',
+  happened: 'It was: {{outcome}}',
+  over: 'Over {{line}}',
+  under: 'Under {{line}}',
+  settled: {
+    hit: 'Hit',
+    miss: 'Miss',
+    void: 'Void',
+    pending: 'Open',
+  },
+  why: {
+    void: 'Not played as planned, or no score to judge by',
+    pending: 'Waiting for the score',
+  },
+  sample: 'Sample leagues. These matches are invented, so this says nothing about real ones.',
+  method:
+    'Every prediction is frozen at kick-off and judged on the 90-minute score. Void ones do not count.',
+  emptyDay: {
+    title: 'No predictions for this day',
+    hint: 'Only matches that we predicted before kick-off appear here.',
+    action: 'See earlier days',
+  },
+  emptyRange: {
+    title: 'Nothing was settled in this period',
+    hint: 'Try a longer period, or come back after the next matches.',
+  },
+  range: {
+    title: 'Period',
+    last: 'Last {{days}} days',
+    choose: 'Your own dates',
+    from: 'First day',
+    to: 'Last day',
+  },
+  accuracy: {
+    summary: 'Daily accuracy: lowest {{lowest}}, highest {{highest}}.',
+    hint: 'Our share of hits each day. The dashed line is always picking the commonest outcome.',
+    days: 'Day by day',
+  },
+  bands: {
+    title: 'Said against happened',
+    said: 'The chance we gave',
+    happened: 'How often it happened',
+    band: 'When we said about {{said}}, it happened {{happened}} of the time.',
+    hint: 'The closer a dot is to the dashed line, the fairer our chances were. Bigger dots stand for more estimates.',
+  },
+} as const;

@@ -45,7 +45,7 @@ describe('the scorecard', () => {
       sample: false,
       entries: [
         { ...said, settled: 'hit', match: { score: { ft: [2, 0] } } },
-        { ...said, settled: 'miss', match: { score: { ft: [0, 1] } } },
+        { ...said, settled: 'miss', winners: ['away'], match: { score: { ft: [0, 1] } } },
       ],
     });
   });

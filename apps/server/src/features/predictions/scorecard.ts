@@ -1,39 +1,52 @@
-import type { MarketId, Outcome } from '@fmp/contract/markets';
+import type { MarketId } from '@fmp/contract/markets';
+import type { Match } from '@fmp/contract/matches';
 import type { Scorecard, ScorecardEntry } from '@fmp/contract/record';
-import type { Queries } from '../../db/database.ts';
+import type { Queries, Row } from '../../db/database.ts';
 import type { DayBounds } from '../../time/local-day.ts';
 import { viewMatches } from '../matches/match-view.ts';
 
 export interface RecordedLine {
   market: MarketId;
-  /** Left out where a market publishes only one. */
+  /** Left out for a market without lines, and for the Asian handicap. */
   line?: number;
 }
 
-/** The matches of a day that were predicted before kick-off, by kick-off and then by id. */
-export async function readScorecard(
+type Prediction = Row<'PublishedPrediction'> & { sample: boolean };
+
+const isDecided = ({ settled }: Prediction) => settled === 'hit' || settled === 'miss';
+
+/** Those that were made before kick-off, oldest first. */
+async function readPredictions(
   q: Queries,
   { market, line }: RecordedLine,
   { start, end }: DayBounds,
-): Promise<Scorecard> {
-  const publications = await q.orm.public.Publication.where((row) => row.kickoffAt.gte(start))
+): Promise<Prediction[]> {
+  const publications = await q.orm.public.Publication.select('sample', 'publishedAt', 'kickoffAt')
+    .where((row) => row.kickoffAt.gte(start))
     .where((row) => row.kickoffAt.lt(end))
-    .include('predictions', (predictions) =>
-      predictions
-        .select('settled', 'line', 'outcome', 'probability')
-        .where(line === undefined ? { market } : { market, line }),
-    )
+    .include('predictions', (all) => all.where(line === undefined ? { market } : { market, line }))
     .orderBy((row) => row.publishedAt.asc())
     .all();
-  const predictions = publications
+  return publications
     .filter(({ publishedAt, kickoffAt }) => publishedAt < kickoffAt)
-    .flatMap(({ matchId, sample, predictions: [only] }) =>
-      only ? [{ matchId, sample, ...only }] : [],
-    );
+    .flatMap(({ sample, predictions }) => predictions.map((one) => ({ ...one, sample })));
+}
 
-  const decided = predictions.filter(({ settled }) => settled === 'hit' || settled === 'miss');
-  const telling = decided.length > 0 ? decided : predictions;
-  const sample = telling.length > 0 && telling.every((prediction) => prediction.sample);
+function entryOf(match: Match, prediction: Prediction): ScorecardEntry {
+  const { settled, line, outcome, probability, winners } = prediction;
+  const said = isDecided(prediction) && { line: line || null, outcome, probability, winners };
+  return { match, settled, ...said } as ScorecardEntry;
+}
+
+/** Real matches when the day has any that were settled, and otherwise the samples. */
+export async function readScorecard(
+  q: Queries,
+  line: RecordedLine,
+  day: DayBounds,
+): Promise<Scorecard> {
+  const predictions = await readPredictions(q, line, day);
+  const decisive = predictions.some(isDecided) ? predictions.filter(isDecided) : predictions;
+  const sample = decisive.length > 0 && decisive.every((prediction) => prediction.sample);
   const shown = new Map(
     predictions.filter((one) => one.sample === sample).map((one) => [one.matchId, one]),
   );
@@ -41,13 +54,8 @@ export async function readScorecard(
   const matches = await viewMatches(
     q.orm.public.Match.where((row) => row.id.in([...shown.keys()])),
   );
-  const entries = matches.map((match): ScorecardEntry => {
-    const { settled, outcome, probability, ...said } = shown.get(
-      match.id,
-    ) as (typeof predictions)[number];
-    return settled === 'hit' || settled === 'miss'
-      ? { match, settled, line: said.line || null, outcome: outcome as Outcome, probability }
-      : { match, settled };
-  });
-  return { sample, entries };
+  return {
+    sample,
+    entries: matches.map((match) => entryOf(match, shown.get(match.id) as Prediction)),
+  };
 }
