@@ -4,7 +4,7 @@ import type { Pair } from '@fmp/contract/primitives';
 import { boundedRate, LOW_SCORE_DEPENDENCE } from '../scores/distribution.ts';
 import { powerChances } from './margin.ts';
 
-const TOLERANCE = 1e-4;
+const TOLERANCE = 3e-4;
 const MAX_STEPS = 30;
 const USUAL_TOTAL = 2.7;
 const TOTAL_RANGE = { min: 0.4, max: 9 };
@@ -34,21 +34,26 @@ function totalForOver(over: number): number {
   return total;
 }
 
-/** The chance of a draw, and of a home win less an away win, in one pass that builds no grid. */
-function drawAndLead(homeRate: number, awayRate: number): { draw: number; lead: number } {
+/**
+ * The chance of a draw, that of a home win less an away win, and how fast the latter grows with
+ * the difference of the rates. It is one pass that builds no grid, since every past match needs it.
+ */
+function drawAndLead(homeRate: number, awayRate: number) {
   let home = Math.exp(-homeRate);
   let away = Math.exp(-awayRate);
   let draw = -2 * LOW_SCORE_DEPENDENCE * home * homeRate * away * awayRate;
   let lead = 0;
+  let slope = 0;
   for (let goals = 1, homeFewer = 0, awayFewer = 0; homeFewer * awayFewer < 1 - 1e-6; goals++) {
     draw += home * away;
     lead += home * awayFewer - away * homeFewer;
+    slope += home * away * (1 + (homeRate + awayRate) / (2 * goals));
     homeFewer += home;
     awayFewer += away;
     home *= homeRate / goals;
     away *= awayRate / goals;
   }
-  return { draw, lead };
+  return { draw, lead, slope };
 }
 
 /**
@@ -62,22 +67,21 @@ export function impliedRates(
   drawWeight = 0,
 ): Pair {
   const weight = over === undefined ? 1 : drawWeight;
-  const wantedLead = Math.atanh(home - away);
   const firstTotal = over === undefined ? USUAL_TOTAL : totalForOver(over);
   let logShift = 0;
-  let margin = MARGIN_PER_LEAD * wantedLead;
+  let margin = MARGIN_PER_LEAD * Math.atanh(home - away);
   for (let step = 0; ; step++) {
     const total = boundedTotal(firstTotal * Math.exp(logShift));
     const homeRate = boundedRate((total + margin * Math.sqrt(total)) / 2);
     const awayRate = boundedRate((total - margin * Math.sqrt(total)) / 2);
     const ours = drawAndLead(homeRate, awayRate);
-    const leadMiss = wantedLead - Math.atanh(ours.lead);
+    const leadMiss = (home - away - ours.lead) / ours.slope;
     const totalMiss = weight * (logShift + TOTAL_PER_DRAW * Math.log(ours.draw / draw)) - logShift;
     if (Math.abs(leadMiss) + Math.abs(totalMiss) < TOLERANCE || step === MAX_STEPS) {
       return [homeRate, awayRate];
     }
     logShift += totalMiss;
-    margin = (homeRate - awayRate) / Math.sqrt(total) + MARGIN_PER_LEAD * leadMiss;
+    margin = (homeRate - awayRate + Math.max(-1, Math.min(1, leadMiss))) / Math.sqrt(total);
   }
 }
 

@@ -5,7 +5,7 @@ import { FIRST_HALF_SHARE } from '../scores/halves.ts';
 import type { RatingConstants } from './constants.ts';
 import type { MatchResult } from './fixture.ts';
 import type { Meeting } from './meeting.ts';
-import { expectedGoals } from './pre-match.ts';
+import { goalRates } from './pre-match.ts';
 import { CHANCE_COUNTS } from './state.ts';
 
 /** What a match says about a sum of ratings. */
@@ -35,7 +35,9 @@ function chanceSurprise(
   const homeAboveUsual = Math.log(homeRate) - preMatch.level - preMatch.homeEdge;
   const awayAboveUsual = Math.log(awayRate) - preMatch.level + preMatch.homeEdge;
   const weights = { shots: 1, shotsOnTarget: constants.onTargetWeight, xg: constants.xgWeight };
-  let [home, away, weight] = [0, 0, 0];
+  let home = 0;
+  let away = 0;
+  let weight = 0;
   for (const kind of CHANCE_COUNTS) {
     const counted = result[kind];
     const usual = competition.chances[kind];
@@ -64,6 +66,19 @@ function marginSurprise(
   return margin - (rates[0] - rates[1]) + winWeight * won + firstHalfWeight * early;
 }
 
+/** Joins a performance's surprise and information, as a Poisson count has them, with the odds. */
+function reading(
+  surprise: number,
+  information: number,
+  oddsVariance: number,
+  oddsMiss?: number,
+): Reading {
+  if (oddsMiss === undefined)
+    return { miss: surprise / information, noise: 1 / information, news: 0 };
+  const noise = 1 / (information + 1 / oddsVariance);
+  return { miss: oddsMiss + surprise * noise, noise, news: surprise };
+}
+
 export function weighEvidence(
   meeting: Meeting,
   result: MatchResult,
@@ -71,16 +86,15 @@ export function weighEvidence(
 ): Evidence {
   const { goals, redCards } = result;
   const odds = result.odds && believable(result.odds);
-  const forecast = expectedGoals(meeting.preMatch);
-  const market = odds && marketRates(odds, constants.drawPriceWeight);
-  const homeMiss = market ? Math.log(market[0] / forecast[0]) : 0;
-  const awayMiss = market ? Math.log(market[1] / forecast[1]) : 0;
+  const forecast = goalRates(meeting.preMatch);
+  const atKickOff = odds ? marketRates(odds, constants.drawPriceWeight) : forecast;
+  const homeMiss = Math.log(atKickOff[0] / forecast[0]);
+  const awayMiss = Math.log(atKickOff[1] / forecast[1]);
 
   // The performance is held against the best opinion at kick-off, allowing for red cards.
   const menUp = redCards ? redCards[1] - redCards[0] : 0;
   const tilt = Math.exp(constants.redCardLead * menUp);
   const trust = menUp === 0 ? 1 : 1 / constants.redCardNoise;
-  const atKickOff = market ?? forecast;
   const rates: Pair = [atKickOff[0] * tilt, atKickOff[1] / tilt];
   const total = rates[0] + rates[1];
 
@@ -88,30 +102,19 @@ export function weighEvidence(
   const habit = meeting.home.shootingHabit - meeting.away.shootingHabit;
   const extraChances = chances ? chances[0] - chances[1] - habit : 0;
   const allChances = chances ? chances[0] + chances[1] : 0;
-
-  const reading = (
-    oddsMiss: number,
-    oddsVariance: number,
-    surprise: number,
-    informationWithChances: number,
-  ): Reading => {
-    const information = trust * total * (chances ? informationWithChances : 1);
-    const noise = 1 / (information + (market ? 1 / oddsVariance : 0));
-    const score = trust * surprise;
-    return { miss: oddsMiss + score * noise, noise, news: market ? score : 0 };
-  };
+  const margin = marginSurprise(result, rates, constants);
   return {
     lead: reading(
-      (homeMiss - awayMiss) / 2,
+      trust * (margin + constants.chancesLeadWeight * extraChances),
+      trust * total * (chances ? constants.chancesLeadInformation : 1),
       constants.oddsLeadVariance,
-      marginSurprise(result, rates, constants) + constants.chancesLeadWeight * extraChances,
-      constants.chancesLeadInformation,
+      odds && (homeMiss - awayMiss) / 2,
     ),
     pace: reading(
-      (homeMiss + awayMiss) / 2,
+      trust * (goals[0] + goals[1] - total + constants.chancesPaceWeight * allChances),
+      trust * total * (chances ? constants.chancesPaceInformation : 1),
       odds?.total ? constants.oddsPaceVariance : constants.oddsPaceVarianceWithoutTotal,
-      goals[0] + goals[1] - total + constants.chancesPaceWeight * allChances,
-      constants.chancesPaceInformation,
+      odds && (homeMiss + awayMiss) / 2,
     ),
     extraChances,
   };

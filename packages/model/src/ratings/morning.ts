@@ -40,12 +40,13 @@ export function competitionOn(morning: Morning, id: string): Competition {
   const days = Math.min(idle, MAX_DRIFT_DAYS);
   const { levelDrift, levelFormDays, levelForm, homeEdgeDrift, leagueDrift } = constants;
   return {
-    ...known,
     level: aged(known.level, levelDrift * days, formKept(idle, levelFormDays), levelForm),
     homeEdge: aged(known.homeEdge, homeEdgeDrift * days),
     strength: aged(known.strength, leagueDrift * idle),
     newcomerStrength: aged(known.newcomerStrength, leagueDrift * idle),
+    isLeague: known.isLeague,
     season: idle > BREAK_DAYS ? newSeason() : known.season,
+    chances: known.chances,
     lastDay: day,
   };
 }
@@ -82,7 +83,8 @@ function agedTeam(known: Team, { day, constants }: Morning): Team {
     constants.tempoForm,
   );
   if (breaks) tempo.lasting *= constants.tempoKeptOverBreak;
-  return { ...known, strength, tempo, lastDay: day };
+  const { shootingHabit, league, ratedIn, settling, matches } = known;
+  return { strength, tempo, shootingHabit, league, ratedIn, settling, matches, lastDay: day };
 }
 
 /**

@@ -18,12 +18,18 @@ export interface PreMatch {
 
 const ENOUGH_MATCHES = 6;
 
-export function expectedGoals(preMatch: PreMatch): Pair {
+/** Unbounded. The ratings learn against these, or they would run away behind a bound. */
+export function goalRates(preMatch: PreMatch): Pair {
   const { level, homeEdge, homeAttack, homeLeak, awayAttack, awayLeak } = preMatch;
   return [
-    boundedRate(Math.exp(level + homeEdge + homeAttack + awayLeak)),
-    boundedRate(Math.exp(level - homeEdge + awayAttack + homeLeak)),
+    Math.exp(level + homeEdge + homeAttack + awayLeak),
+    Math.exp(level - homeEdge + awayAttack + homeLeak),
   ];
+}
+
+export function expectedGoals(preMatch: PreMatch): Pair {
+  const [home, away] = goalRates(preMatch);
+  return [boundedRate(home), boundedRate(away)];
 }
 
 /** Whether so little is known of a side that its forecast leans on the league. */

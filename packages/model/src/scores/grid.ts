@@ -10,8 +10,9 @@ export interface Grid {
   cells: number[];
 }
 
-// Copying these is several times faster than filling a new array and then storing fractions in it.
-const ZEROS = [...new Float64Array(GRID_LIMIT * (GRID_LIMIT + 1)), 0.5];
+// An array that has held a fraction stays one of raw doubles, and so does each copy of it. That is
+// several times faster to make than a typed array, and to use than a new array of zeros.
+const ZEROS = Array.from({ length: GRID_LIMIT * (GRID_LIMIT + 1) }, () => 0.5).fill(0);
 
 export function zeros(length: number): number[] {
   return ZEROS.slice(0, length);

@@ -4,14 +4,12 @@ import { emptyGrid, GRID_LIMIT, type Grid, resultIndex } from './grid.ts';
 
 export const FIRST_HALF_SHARE = 0.445;
 
-/** Entry `[n][k]` is the chance that k of a side's n goals fall in a half with this share. */
-function splits(share: number): number[][] {
-  const table = [[1]];
-  for (let goals = 1; goals < GRID_LIMIT; goals++) {
-    const fewer = table[goals - 1] ?? [];
-    table.push(
-      [...fewer, 0].map((chance, k) => chance * (1 - share) + (fewer[k - 1] ?? 0) * share),
-    );
+/** Row n, column k is the chance that k of a side's n goals fall in a half with this share. */
+function splits(share: number): Float64Array {
+  const table = new Float64Array(GRID_LIMIT * GRID_LIMIT).fill(1, 0, 1);
+  for (let cell = GRID_LIMIT; cell < table.length; cell++) {
+    const above = cell - GRID_LIMIT;
+    table[cell] = (table[above] ?? 0) * (1 - share) + (table[above - 1] ?? 0) * share;
   }
   return table;
 }
@@ -19,27 +17,27 @@ function splits(share: number): number[][] {
 const FIRST_HALF = splits(FIRST_HALF_SHARE);
 const SECOND_HALF = splits(1 - FIRST_HALF_SHARE);
 
-/** Keeps one half's part of the rows' goals and transposes, so that two passes do both sides. */
-function splitRows({ rows, columns, cells }: Grid, half: number[][]): Grid {
+/** Keeps one half's part of the columns' goals and transposes, so that two passes do both sides. */
+function splitColumns({ rows, columns, cells }: Grid, half: Float64Array): Grid {
   const split = emptyGrid(columns, rows);
-  for (let goals = 0; goals < rows; goals++) {
-    const shares = half[goals] ?? [];
-    for (let column = 0; column < columns; column++) {
-      const chance = cells[goals * columns + column] ?? 0;
-      for (let kept = 0, cell = column * rows; kept <= goals; kept++, cell++) {
-        split.cells[cell] = (split.cells[cell] ?? 0) + chance * (shares[kept] ?? 0);
+  for (let kept = 0; kept < columns; kept++) {
+    for (let row = 0; row < rows; row++) {
+      let chance = 0;
+      for (let goals = kept; goals < columns; goals++) {
+        chance += (cells[row * columns + goals] ?? 0) * (half[goals * GRID_LIMIT + kept] ?? 0);
       }
+      split.cells[kept * rows + row] = chance;
     }
   }
   return split;
 }
 
 export function firstHalfScores(distribution: ScoreDistribution): Grid {
-  return splitRows(splitRows(distribution, FIRST_HALF), FIRST_HALF);
+  return splitColumns(splitColumns(distribution, FIRST_HALF), FIRST_HALF);
 }
 
 export function secondHalfScores(distribution: ScoreDistribution): Grid {
-  return splitRows(splitRows(distribution, SECOND_HALF), SECOND_HALF);
+  return splitColumns(splitColumns(distribution, SECOND_HALF), SECOND_HALF);
 }
 
 /** The home side's first-half goals as rows, and its second-half goals as columns. */
@@ -48,23 +46,26 @@ export function homeGoalsByHalf({ rows, columns, cells }: ScoreDistribution): Gr
   for (let goals = 0; goals < rows; goals++) {
     let chance = 0;
     for (let away = 0; away < columns; away++) chance += cells[goals * columns + away] ?? 0;
-    FIRST_HALF[goals]?.forEach((share, early) => {
+    for (let early = 0; early <= goals; early++) {
+      const share = FIRST_HALF[goals * GRID_LIMIT + early] ?? 0;
       grid.cells[early * rows + goals - early] = chance * share;
-    });
+    }
   }
   return grid;
 }
 
-const halfTimeResults = Array<ResultChances | undefined>(GRID_LIMIT * GRID_LIMIT);
+const halfTimeResults = Array<Float64Array | undefined>(GRID_LIMIT * GRID_LIMIT);
 
-function halfTimeResultGiven(home: number, away: number): ResultChances {
+function halfTimeResultGiven(home: number, away: number): Float64Array {
   const chances: ResultChances = [0, 0, 0];
-  FIRST_HALF[home]?.forEach((homeShare, homeEarly) => {
-    FIRST_HALF[away]?.forEach((awayShare, awayEarly) => {
-      chances[resultIndex(homeEarly, awayEarly)] += homeShare * awayShare;
-    });
-  });
-  return chances;
+  for (let homeEarly = 0; homeEarly <= home; homeEarly++) {
+    for (let awayEarly = 0; awayEarly <= away; awayEarly++) {
+      chances[resultIndex(homeEarly, awayEarly)] +=
+        (FIRST_HALF[home * GRID_LIMIT + homeEarly] ?? 0) *
+        (FIRST_HALF[away * GRID_LIMIT + awayEarly] ?? 0);
+    }
+  }
+  return Float64Array.from(chances);
 }
 
 /** The half-time result as rows and the full-time result as columns, each by `resultIndex`. */

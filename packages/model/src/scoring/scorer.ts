@@ -32,7 +32,12 @@ export class Scorer {
 
   /** `winners` has the bit of each outcome that came true set, as `winnerBits` makes it. */
   add(chances: readonly number[], winners: number, times = 1): void {
-    let [cumulativeMiss, squares, likelihood, winnerCount, top, hit] = [0, 0, 1, 0, -1, 0];
+    let cumulativeMiss = 0;
+    let squares = 0;
+    let likelihood = 1;
+    let winnerCount = 0;
+    let top = -1;
+    let hit = 0;
     for (let outcome = 0; outcome < chances.length; outcome++) {
       const chance = chances[outcome] ?? 0;
       const won = (winners >> outcome) & 1;

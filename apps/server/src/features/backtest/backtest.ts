@@ -48,6 +48,8 @@ const SCORED_LINES = MARKET_IDS.map(
   }),
 );
 
+export const WITHOUT_LEAGUE_STRENGTH = { ...RATING_CONSTANTS, leagueVariance: 0, leagueDrift: 0 };
+
 /** The expected goals of each match from a date on, from earlier dates only. */
 export function forecastFrom(
   from: string,

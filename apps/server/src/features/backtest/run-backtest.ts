@@ -1,9 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { RATING_CONSTANTS } from '@fmp/model/ratings/constants';
 import { ExplainedError } from '../../explained-error.ts';
 import { findMatchFiles } from '../ingest/files/read-files.ts';
-import { forecastFrom, scoreForecasts } from './backtest.ts';
+import { forecastFrom, scoreForecasts, WITHOUT_LEAGUE_STRENGTH } from './backtest.ts';
 import { calibrationPlot } from './calibration-plot.ts';
 import { type ForecastRow, forecastRow, forecastsCsv } from './forecasts-csv.ts';
 import { goalsOnly, type HistoryOptions, readHistory, withoutOdds } from './history.ts';
@@ -40,9 +39,7 @@ export async function runBacktest(paths: string[], options: BacktestOptions): Pr
   let history = await readHistory(paths, options);
   if (options.goalsOnly) history = history.map(goalsOnly);
   if (!options.odds) history = history.map(withoutOdds);
-  const constants = options.leagueStrength
-    ? RATING_CONSTANTS
-    : { ...RATING_CONSTANTS, leagueVariance: 0, leagueDrift: 0 };
+  const constants = options.leagueStrength ? undefined : WITHOUT_LEAGUE_STRENGTH;
 
   const forecasts = forecastFrom(from, history, constants);
   const [first, last] = [forecasts[0]?.match.date, history.at(-1)?.date];
