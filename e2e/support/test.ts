@@ -3,6 +3,7 @@ import { servingConfig, webConfig } from '@fmp/dev/web-config';
 import { test as base, expect } from '@playwright/test';
 import { mergeConfig, preview } from 'vite';
 import { App } from './app.ts';
+import { templateFor } from './templates.ts';
 
 export { expect };
 
@@ -11,8 +12,10 @@ export const test = base.extend({
   /** `test.use({ world: 'samples' })` starts from the sample leagues instead of no matches. */
   world: ['empty', { option: true }],
 
-  async backend({ world }, use) {
-    const backend = await startTestBackend(JSON.parse(process.env.TEMPLATES)[world]);
+  template: [async ({ world }, use) => use(await templateFor(world)), { timeout: 300_000 }],
+
+  async backend({ template }, use) {
+    const backend = await startTestBackend(template);
     await use(backend);
     await backend.stop();
   },

@@ -5,6 +5,7 @@ import { MARKET_IDS } from './markets.ts';
 import { Match } from './matches.ts';
 import { TypedOdds } from './odds.ts';
 import { Count, Id, IdParams, Instant, Pair, Side, text } from './primitives.ts';
+import { PastRecord } from './record.ts';
 
 export const INPUT_LIMITS = { maxGoals: 20, minRows: 3, maxRows: 20, nameLength: 60 };
 
@@ -74,7 +75,8 @@ export type Headline = v.InferOutput<typeof Headline>;
 
 const Forecast = v.object({
   ...Headline.entries,
-  markets: v.array(MarketEstimate),
+  /** The Statistical engine's carry the record of past estimates like them, where there are enough. */
+  markets: v.array(v.object({ ...MarketEstimate.entries, record: v.optional(PastRecord) })),
   scorelines: v.array(ScorelineEstimate),
 });
 export type Forecast = v.InferOutput<typeof Forecast>;

@@ -18,7 +18,7 @@ export function Field({ invalid, edited, style, onBlur, ...props }: Props): Reac
     color: palette.text,
     borderColor: invalid ? palette.loss : calm,
     backgroundColor: edited && !invalid ? palette.primaryContainer : palette.surface,
-    outlineColor: palette.primary,
+    outlineColor: invalid ? palette.loss : palette.primary,
   };
   return (
     <TextInput

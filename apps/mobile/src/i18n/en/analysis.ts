@@ -31,7 +31,7 @@ export const analysis = {
     loss: 'lost',
   },
   input: {
-    prefilled: 'Filled in from recent matches. Change a score to ask “what if”.',
+    prefilled: 'Recent matches. Change a score to ask “what if”.',
     typeRows: 'Enter at least three recent scores for each team, newest first.',
     started: 'This match has already kicked off. The analysis uses only what was known before it.',
     noHistory:
@@ -74,7 +74,7 @@ export const analysis = {
     goalLine: '{{line}} goals',
     lowerLine: 'Lower handicap',
     higherLine: 'Higher handicap',
-    record: 'Of {{total}} past estimates near {{near}}, {{cameTrue}} came true.',
+    record: '{{outcome}}: of {{total}} past estimates near {{near}}, {{cameTrue}} came true.',
     recordMethod:
       'Past estimates come from replaying all stored matches, each with only what was known before it.',
   },

@@ -76,7 +76,8 @@ export const analysis: Catalogue['analysis'] = {
     goalLine: '{{line}} goles',
     lowerLine: 'Bajar el hándicap',
     higherLine: 'Subir el hándicap',
-    record: 'De {{total}} estimaciones pasadas cercanas al {{near}}, se cumplió el {{cameTrue}}.',
+    record:
+      '{{outcome}}: de {{total}} estimaciones pasadas cercanas al {{near}}, se cumplió el {{cameTrue}}.',
     recordMethod:
       'Las estimaciones pasadas salen de recalcular todos los partidos guardados, cada uno solo con lo que se sabía antes.',
   },

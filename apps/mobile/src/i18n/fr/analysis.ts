@@ -77,7 +77,7 @@ export const analysis: Catalogue['analysis'] = {
     lowerLine: 'Baisser le handicap',
     higherLine: 'Augmenter le handicap',
     record:
-      'Sur {{total}} estimations passées proches de {{near}}, {{cameTrue}} se sont réalisées.',
+      '{{outcome}} : sur {{total}} estimations passées proches de {{near}}, {{cameTrue}} se sont réalisées.',
     recordMethod:
       'Les estimations passées viennent d’un recalcul de tous les matchs enregistrés, chacun avec ce qui était connu avant lui.',
   },

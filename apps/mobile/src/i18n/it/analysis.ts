@@ -76,7 +76,7 @@ export const analysis: Catalogue['analysis'] = {
     goalLine: '{{line}} gol',
     lowerLine: 'Abbassa l’handicap',
     higherLine: 'Alza l’handicap',
-    record: 'Su {{total}} stime passate vicine a {{near}}, avverate: {{cameTrue}}.',
+    record: '{{outcome}}: su {{total}} stime passate vicine a {{near}}, {{cameTrue}} avverate.',
     recordMethod:
       'Le stime passate nascono dal ricalcolo di tutte le partite in archivio, ognuna solo con ciò che si sapeva prima.',
   },

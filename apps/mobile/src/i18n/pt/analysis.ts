@@ -76,7 +76,8 @@ export const analysis: Catalogue['analysis'] = {
     goalLine: '{{line}} gols',
     lowerLine: 'Diminuir o handicap',
     higherLine: 'Aumentar o handicap',
-    record: 'De {{total}} estimativas passadas perto de {{near}}, {{cameTrue}} se confirmaram.',
+    record:
+      '{{outcome}}: de {{total}} estimativas passadas perto de {{near}}, {{cameTrue}} se confirmaram.',
     recordMethod:
       'As estimativas passadas vêm do recálculo de todos os jogos guardados, cada um só com o que se sabia antes.',
   },

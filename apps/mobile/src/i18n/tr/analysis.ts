@@ -76,7 +76,8 @@ export const analysis: Catalogue['analysis'] = {
     goalLine: '{{line}} gol',
     lowerLine: 'Handikabı azalt',
     higherLine: 'Handikabı artır',
-    record: '{{near}} civarındaki {{total}} geçmiş tahminde gerçekleşme oranı {{cameTrue}}.',
+    record:
+      '{{outcome}}: {{near}} civarındaki {{total}} geçmiş tahminde gerçekleşme oranı {{cameTrue}}.',
     recordMethod:
       'Geçmiş tahminler, kayıtlı her maçın yalnızca öncesinde bilinenlerle yeniden hesaplanmasından gelir.',
   },

@@ -12,6 +12,7 @@ import { type PlanId, unlocks } from '@fmp/contract/plans';
 import { found } from '../../http/api-error.ts';
 import { type Route, route } from '../../http/route.ts';
 import type { UserServices } from '../account/locked-user.ts';
+import { createTrackRecord } from '../predictions/track-record.ts';
 import { findAnalysis, pageOfAnalyses, type WholeAnalysis } from './stored-analyses.ts';
 import { createSubjectReader } from './subject.ts';
 import { createSubmit } from './submit.ts';
@@ -23,14 +24,20 @@ function openTo(plan: PlanId): (headline: Headline) => boolean {
 export function analysisRoutes(services: UserServices): Route[] {
   const { db } = services;
   const readSubject = createSubjectReader(services);
+  const readTrackRecord = createTrackRecord(services);
   const submit = createSubmit(services, readSubject);
 
   /** Locks apply on reading, so an upgrade opens old results. No locked number is ever sent. */
   async function shownTo(plan: PlanId, analysis: WholeAnalysis): Promise<Analysis> {
     const lockedMarkets = MARKET_IDS.filter((market) => !unlocks(plan, MARKETS[market].tier));
+    const recordOf = await readTrackRecord(analysis.sample);
     const forecasts = analysis.forecasts.filter(openTo(plan)).map((forecast) => ({
       ...forecast,
-      markets: forecast.markets.filter(({ market }) => !lockedMarkets.includes(market)),
+      markets: forecast.markets
+        .filter(({ market }) => !lockedMarkets.includes(market))
+        .map((estimate) =>
+          forecast.engine === 'stat' ? { ...estimate, record: recordOf(estimate) } : estimate,
+        ),
     }));
     return { ...analysis, forecasts, lockedMarkets };
   }

@@ -27,6 +27,7 @@ function MarketGroups({ analysis }: { analysis: Analysis }): ReactElement {
   const markets = MARKET_IDS.filter(
     (market) => market !== 'result' && MARKETS[market].group === group,
   );
+  const hasRecords = analysis.forecasts[0]?.markets.some(({ record }) => record);
 
   return (
     <>
@@ -44,7 +45,7 @@ function MarketGroups({ analysis }: { analysis: Analysis }): ReactElement {
       )}
       {group === 'scores' && <ScorelineCards forecasts={analysis.forecasts} />}
       <Text variant="caption" align="center">
-        {t('result.ninetyMinutes')}
+        {t('result.ninetyMinutes')} {hasRecords && t('result.recordMethod')}
       </Text>
     </>
   );

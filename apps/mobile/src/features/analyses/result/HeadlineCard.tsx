@@ -6,6 +6,7 @@ import { Card } from '../../../ui/Card';
 import { ResultSplit } from '../../../ui/ResultSplit';
 import { useMarketWords } from '../../markets/use-market-words';
 import { Footnote } from './Footnote';
+import { RecordNote } from './RecordNote';
 
 /** One engine's answer, first and large. */
 export function HeadlineCard({
@@ -26,6 +27,7 @@ export function HeadlineCard({
       aside={t('result.expectedGoals', { goals })}
     >
       <ResultSplit chances={forecast.result} home={analysis.homeName} away={analysis.awayName} />
+      <RecordNote estimate={forecast.markets.find(({ market }) => market === 'result')} />
       {forecast.thinHistory.map((side) => (
         <Footnote key={side} icon="information-outline">
           {t('result.thinHistory', { team: analysis[`${side}Name`] })}

@@ -12,6 +12,7 @@ import { isHandicap, useMarketWords } from '../../markets/use-market-words';
 import { ChanceRows } from './ChanceRows';
 import { Comparison } from './Comparison';
 import { chanceRows, comparedRows, isOverUnder, mostEvenLine } from './market-rows';
+import { RecordNote } from './RecordNote';
 
 /** Goal markets show all of their lines at once. Handicaps open on the most even and step through. */
 export function MarketCard({
@@ -72,6 +73,7 @@ export function MarketCard({
       ) : (
         <ChanceRows rows={rows} />
       )}
+      {market !== 'result' && <RecordNote estimate={shown[mostEvenLine(shown)]} />}
     </Card>
   );
 }

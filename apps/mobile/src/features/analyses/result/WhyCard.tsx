@@ -15,6 +15,7 @@ export function WhyCard({ analysis }: { analysis: Analysis }): ReactElement | nu
   if (!explanation) return null;
 
   const { favourite, percent, steps } = explain(explanation);
+  const isEdited = explanation.edits.some((chance, at) => chance !== explanation.awayTeam[at]);
   const teams = { home: analysis.homeName, away: analysis.awayName };
   return (
     <Card
@@ -22,9 +23,7 @@ export function WhyCard({ analysis }: { analysis: Analysis }): ReactElement | nu
       aside={t('why.win', { team: teams[favourite] })}
     >
       {steps
-        .filter(
-          ({ cause }) => cause !== 'edits' || (analysis.source === 'manual' && analysis.matchId),
-        )
+        .filter(({ cause }) => cause !== 'edits' || isEdited)
         .map(({ cause, points }) => (
           <View key={cause} accessible style={layout.row}>
             <Text style={layout.fill}>{t(`why.${cause}`, teams)}</Text>

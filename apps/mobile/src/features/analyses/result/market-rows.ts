@@ -10,7 +10,7 @@ export function isOverUnder(market: MarketId): boolean {
   return MARKETS[market].outcomes[0] === 'over';
 }
 
-/** The index of the handicap that favours neither side. Outcomes run from home's best to its worst. */
+/** The index of the line that leans least to its first outcomes or to its last. */
 export function mostEvenLine(estimates: MarketEstimate[]): number {
   const leans = estimates.map(({ chances }) =>
     Math.abs(
