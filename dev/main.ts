@@ -54,6 +54,8 @@ await runEntry(async () => {
     await Promise.all([web.close(), worker.stop()]);
     await Promise.all([backend.stop(), batch.close()]);
   });
+  const appUrl = web.resolvedUrls?.local[0];
+  console.log(`Stand-in controls: ${appUrl}dev/`);
   console.log(`API: ${backend.url}`);
-  console.log(`App: ${web.resolvedUrls?.local[0]}`);
+  console.log(`App: ${appUrl}`);
 });

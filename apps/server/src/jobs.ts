@@ -3,6 +3,7 @@ import { entitlementJobs } from './features/entitlements/jobs.ts';
 import { feedJobs } from './features/feed/jobs.ts';
 import { predictionJobs } from './features/predictions/jobs.ts';
 import { ratingJobs } from './features/ratings/jobs.ts';
+import { rewardJobs } from './features/rewards/jobs.ts';
 import { trackingJobs } from './features/tracking/jobs.ts';
 import type { Job } from './job.ts';
 import type { Feed } from './ports/feed.ts';
@@ -16,6 +17,7 @@ export function allJobs(services: Services, feed?: Feed): Job[] {
     ...predictionJobs(services),
     ...trackingJobs(services),
     ...entitlementJobs(services),
+    ...rewardJobs(services),
     ...deletionJobs(services),
   ];
 }

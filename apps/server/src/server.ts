@@ -1,5 +1,6 @@
 import express from 'express';
 import { createAuthenticator } from './features/auth/authenticate.ts';
+import { legalPages } from './features/pages/router.ts';
 import { ApiError } from './http/api-error.ts';
 import { errorHandler } from './http/error-handler.ts';
 import { type Address, type Listening, listen } from './http/listen.ts';
@@ -16,6 +17,7 @@ export function startServer(services: Services, address: Address): Promise<Liste
   const app = express().disable('x-powered-by').disable('etag');
   for (const route of routes) mount(app, route, authenticate);
   app.get('/openapi.json', (_request, response) => void response.json(openApi));
+  app.use(legalPages(services));
   app.use(() => {
     throw new ApiError('not_found');
   });
