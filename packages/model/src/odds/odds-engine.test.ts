@@ -1,4 +1,4 @@
-import { completeOdds } from '@fmp/contract/odds';
+import { completeOdds, type Odds } from '@fmp/contract/odds';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { priceMarket, priceMarkets } from '../markets/price.ts';
@@ -26,10 +26,10 @@ const prices = (count) =>
 const legalOdds = fc
   .tuple(prices(3), fc.oneof(prices(2), fc.constant([])))
   .map(([[home, draw, away], [over, under]]) => completeOdds({ home, draw, away, over, under }))
-  .filter((odds) => !odds.code);
+  .filter((odds) => 'result' in odds);
 
 test('any legal odds are matched exactly, and price every other market', () => {
-  const extremes = [
+  const extremes: Odds[] = [
     { result: [1.01, 100, 100], total: [100, 1.01] },
     { result: [100, 100, 1.01], total: [1.01, 100] },
     { result: [100, 1.01, 100], total: [1.01, 100] },
@@ -37,7 +37,7 @@ test('any legal odds are matched exactly, and price every other market', () => {
     { result: [2, 100, 2] },
   ];
   fc.assert(
-    fc.property(legalOdds, (odds) => {
+    fc.property(legalOdds, (odds: Odds) => {
       const { distribution, expectedGoals } = forecastFromOdds(odds);
       expect(resultChances(distribution)).toEqual(near(proportionalChances(odds.result), 9));
       if (odds.total) {

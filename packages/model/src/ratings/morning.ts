@@ -78,7 +78,7 @@ function agedTeam(known: Team, { day, constants }: Morning): Team {
   );
   const tempo = aged(
     known.tempo,
-    constants.tempoDrift * days + constants.tempoBreak * breaks,
+    constants.tempoDrift * days,
     formKept(idle, constants.tempoFormDays),
     constants.tempoForm,
   );
@@ -89,18 +89,19 @@ function agedTeam(known: Team, { day, constants }: Morning): Team {
 
 /**
  * A team goes up or down after an unusually good or bad season, so it keeps only part of its
- * strength, and less still while nothing tells how far apart the two leagues are.
+ * strength. While nothing tells how far apart the two leagues are, that season also shows which way
+ * it went: one of the best has joined better teams. The guess fades as the gap is learned.
  */
 function changeDivision(team: Team, from: Competition, to: Competition, morning: Morning): void {
-  const { keptOnMove, keptOnMoveToUnknown, leagueVariance, moveVariance } = morning.constants;
+  const { keptOnMove, reversedOnBlindMove, leagueVariance } = morning.constants;
   const doubt = varianceOf(from.strength) + varianceOf(to.strength);
-  const unknown = doubt < 2 * leagueVariance ? doubt / (2 * leagueVariance) : 1;
-  team.strength.lasting *= keptOnMove + (keptOnMoveToUnknown - keptOnMove) * unknown;
-  team.strength.lastingVariance += moveVariance;
+  const blind = doubt < 2 * leagueVariance ? doubt / (2 * leagueVariance) : 1;
+  team.strength.lasting *= keptOnMove;
+  team.strength.form -= blind * reversedOnBlindMove * team.strength.lasting;
 }
 
 export function teamOn(morning: Morning, id: string, league: string, opponent: string): Team {
-  const { state, day, constants } = morning;
+  const { state, day } = morning;
   const known = state.teams[id];
   if (!known) return newTeam(morning, league);
 
@@ -116,13 +117,8 @@ export function teamOn(morning: Morning, id: string, league: string, opponent: s
     team.league = league;
     team.settling = team.ratedIn === league ? 0 : SETTLING_MATCHES;
   } else if (day - known.lastDay > ABSENCE_DAYS) {
-    team.strength = newRating(
-      known.strength.lasting * constants.keptOnReturn,
-      constants.newcomerVariance,
-      constants.strengthForm,
-    );
-    team.settling = SETTLING_MATCHES;
-    team.matches = 0;
+    // It has been in a division outside the data, and its old ratings say next to nothing.
+    return newTeam(morning, league);
   }
   return team;
 }

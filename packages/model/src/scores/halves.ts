@@ -2,7 +2,7 @@ import type { ResultChances } from '@fmp/contract/estimates';
 import type { ScoreDistribution } from './distribution.ts';
 import { emptyGrid, GRID_LIMIT, type Grid, resultIndex } from './grid.ts';
 
-export const FIRST_HALF_SHARE = 0.445;
+export const FIRST_HALF_SHARE = 0.435;
 
 /** Row n, column k is the chance that k of a side's n goals fall in a half with this share. */
 function splits(share: number): Float64Array {

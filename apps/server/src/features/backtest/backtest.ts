@@ -12,7 +12,7 @@ import { walkForward } from '@fmp/model/ratings/walk-forward';
 import { scoreDistribution } from '@fmp/model/scores/distribution';
 import { Scorer, winnerBits } from '@fmp/model/scoring/scorer';
 import { tiesBetweenLeagues } from './cup-ties.ts';
-import type { PlayedMatch } from './history.ts';
+import type { FinishedMatch } from './history.ts';
 import { momentsOf } from './timelines.ts';
 
 /** Our forecasts of some matches, and both ours and the bookmakers' of those that have odds. */
@@ -53,9 +53,9 @@ export const WITHOUT_LEAGUE_STRENGTH = { ...RATING_CONSTANTS, leagueVariance: 0,
 /** The expected goals of each match from a date on, from earlier dates only. */
 export function forecastFrom(
   from: string,
-  history: PlayedMatch[],
+  history: FinishedMatch[],
   constants = RATING_CONSTANTS,
-): { match: PlayedMatch; goals: Pair }[] {
+): { match: FinishedMatch; goals: Pair }[] {
   const forecasts = [];
   for (const [match, preMatch] of walkForward(emptyState(), history, constants)) {
     if (match.date >= from) forecasts.push({ match, goals: expectedGoals(preMatch) });
@@ -79,10 +79,10 @@ function compare(comparison: Comparison, ours: number[], winners: number, odds?:
   comparison.odds.add(odds, winners);
 }
 
-/** Prices each market's main line for each match, and scores it against what happened. */
+/** Prices each market's main line for each match, and scores it unless it was forfeited. */
 export function scoreForecasts(
   forecasts: ReturnType<typeof forecastFrom>,
-  onPriced?: (match: PlayedMatch, estimates: MarketEstimate[]) => void,
+  onPriced?: (match: FinishedMatch, estimates: MarketEstimate[]) => void,
 ): Backtest {
   const { markets, leagues, groups, inPlay }: Backtest = {
     markets: new Map(),
@@ -93,10 +93,10 @@ export function scoreForecasts(
   const ties = tiesBetweenLeagues(forecasts.map(({ match }) => match.record));
 
   for (const { match, goals } of forecasts) {
-    const { record, timeline } = match;
-    const score = { ht: record.score.ht, ft: match.result.goals };
+    const { record, score, timeline } = match;
     const estimates = priceMarkets(scoreDistribution(goals), SCORED_LINES);
     onPriced?.(match, estimates);
+    if (!match.result) continue;
 
     for (const { market, line, chances } of estimates) {
       const won = winningOutcomes(market, line, score);

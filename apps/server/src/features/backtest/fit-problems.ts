@@ -7,7 +7,7 @@ import { RATING_CONSTANTS, type RatingConstants } from '@fmp/model/ratings/const
 import { LOW_SCORE_DEPENDENCE, scoreDistribution } from '@fmp/model/scores/distribution';
 import type { Problem } from '@fmp/model/scoring/least-squares';
 import { forecastFrom } from './backtest.ts';
-import { goalsOnly, type PlayedMatch, withoutOdds } from './history.ts';
+import { type FinishedMatch, goalsOnly, teaching, withoutOdds } from './history.ts';
 import { momentsOf } from './timelines.ts';
 
 type PreMatchConstants = RatingConstants & { lowScoreDependence: number };
@@ -32,8 +32,8 @@ function homeAwayOver(goals: Pair, dependence: number): number[] {
   return [result?.chances[0] ?? 0, result?.chances[2] ?? 0, total?.chances[0] ?? 0];
 }
 
-function targetsOf({ result, record: { odds } }: PlayedMatch): number[] {
-  const [home, away] = result.goals;
+function targetsOf({ score, record: { odds } }: FinishedMatch): number[] {
+  const [home, away] = score.ft;
   const blend = (happened: boolean, chance = Number(happened)) =>
     ODDS_IN_TARGET * chance + (1 - ODDS_IN_TARGET) * Number(happened);
   const chances = odds && powerChances(odds.result);
@@ -45,7 +45,7 @@ function targetsOf({ result, record: { odds } }: PlayedMatch): number[] {
 }
 
 function preMatchProblem(
-  histories: PlayedMatch[][],
+  histories: FinishedMatch[][],
   free: Name[],
   from: string,
 ): Problem<PreMatchConstants> {
@@ -61,7 +61,7 @@ function preMatchProblem(
 }
 
 /** The match in a world of its own, whose ratings know nothing of the other worlds. */
-function apart(match: PlayedMatch, world: string | number): PlayedMatch {
+function apart(match: FinishedMatch, world: string | number): FinishedMatch {
   const { league, home, away } = match;
   return {
     ...match,
@@ -72,13 +72,13 @@ function apart(match: PlayedMatch, world: string | number): PlayedMatch {
 }
 
 /** The constants must suit poorer data too, so the history is also seen with parts taken away. */
-export function ratingsProblem(history: PlayedMatch[]): Problem<PreMatchConstants> {
-  const short = (match: PlayedMatch) =>
+export function ratingsProblem(history: FinishedMatch[]): Problem<PreMatchConstants> {
+  const short = (match: FinishedMatch) =>
     apart(match, Math.floor(match.record.season / SHORT_HISTORY_SEASONS));
-  const resultOddsOnly = (match: PlayedMatch): PlayedMatch => {
-    const { goals, odds } = match.result;
-    return { ...match, result: { goals, odds: odds && { result: odds.result } } };
-  };
+  const resultOddsOnly = teaching(({ goals, odds }) => ({
+    goals,
+    odds: odds && { result: odds.result },
+  }));
   const histories = [
     history,
     history.map(goalsOnly),
@@ -90,20 +90,20 @@ export function ratingsProblem(history: PlayedMatch[]): Problem<PreMatchConstant
   return preMatchProblem(histories, free, '');
 }
 
-export function xgProblem(history: PlayedMatch[]): Problem<PreMatchConstants> | undefined {
-  const first = history.find(({ result }) => result.xg);
+export function xgProblem(history: FinishedMatch[]): Problem<PreMatchConstants> | undefined {
+  const first = history.find(({ result }) => result?.xg);
   return first && preMatchProblem([history, history.map(withoutOdds)], OF_XG, first.date);
 }
 
-export function inPlayProblem(history: PlayedMatch[]): Problem<LiveConstants> {
-  const moments = forecastFrom('', history).flatMap(({ match: { timeline, result }, goals }) =>
-    timeline ? momentsOf(timeline, FITTED_MINUTES).map((state) => ({ goals, state, result })) : [],
+export function inPlayProblem(history: FinishedMatch[]): Problem<LiveConstants> {
+  const moments = forecastFrom('', history).flatMap(({ match: { timeline, score }, goals }) =>
+    timeline ? momentsOf(timeline, FITTED_MINUTES).map((state) => ({ goals, state, score })) : [],
   );
   return {
     start: LIVE_CONSTANTS,
     free: Object.keys(LIVE_CONSTANTS) as (keyof LiveConstants)[],
-    targets: moments.flatMap(({ goals, state, result }) =>
-      liveChances(goals, { ...state, score: result.goals, finished: true }),
+    targets: moments.flatMap(({ goals, state, score }) =>
+      liveChances(goals, { ...state, score: score.ft, finished: true }),
     ),
     predict: (constants) =>
       moments.flatMap(({ goals, state }) => liveChances(goals, state, constants)),

@@ -1,7 +1,7 @@
 import type { MarketEstimate } from '@fmp/contract/estimates';
 import type { MarketId } from '@fmp/contract/markets';
 import Papa from 'papaparse';
-import type { PlayedMatch } from './history.ts';
+import type { FinishedMatch } from './history.ts';
 
 /** Each market's columns, which take its outcomes' chances in order. */
 const CHANCE_COLUMNS: [MarketId, string[]][] = [
@@ -13,7 +13,7 @@ const CHANCE_COLUMNS: [MarketId, string[]][] = [
 
 export type ForecastRow = (string | number)[];
 
-export function forecastRow({ record }: PlayedMatch, estimates: MarketEstimate[]): ForecastRow {
+export function forecastRow({ record }: FinishedMatch, estimates: MarketEstimate[]): ForecastRow {
   const row: ForecastRow = [record.date, record.home.name, record.away.name];
   for (const [id, columns] of CHANCE_COLUMNS) {
     const chances = estimates.find(({ market }) => market === id)?.chances ?? [];

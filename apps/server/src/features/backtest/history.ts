@@ -1,3 +1,4 @@
+import type { FinalScore } from '@fmp/model/markets/views';
 import type { Fixture, MatchResult } from '@fmp/model/ratings/fixture';
 import { ExplainedError } from '../../explained-error.ts';
 import { printable } from '../ingest/bad-input.ts';
@@ -8,9 +9,9 @@ import { distinctMatches } from '../ingest/rules/distinct-matches.ts';
 import { forfeitsAmong } from '../ingest/rules/forfeits.ts';
 import { readTimelines, type Timeline } from './timelines.ts';
 
-/** A played match as the model reads it, beside all that the files say of it. */
-export interface PlayedMatch extends Fixture {
-  result: MatchResult;
+/** A match as the model reads it, beside all that the files say of it. A forfeit has no result. */
+export interface FinishedMatch extends Fixture {
+  score: FinalScore;
   record: MatchRecord;
   timeline?: Timeline;
 }
@@ -19,11 +20,11 @@ export interface HistoryOptions extends ReadOptions {
   timelines?: string;
 }
 
-/** The matches that were really played, in date order. A bad file is reported and left out. */
+/** The finished matches in date order. A bad file is reported and left out. */
 export async function readHistory(
   paths: string[],
   options: HistoryOptions = {},
-): Promise<PlayedMatch[]> {
+): Promise<FinishedMatch[]> {
   const timelineOf = options.timelines ? readTimelines(options.timelines, options) : undefined;
   const { files, refusals } = await readMatchFiles(paths, options);
   for (const note of files.flatMap(({ notes }) => notes)) console.warn(`Note: ${printable(note)}`);
@@ -32,19 +33,29 @@ export async function readHistory(
 
   const records = distinctMatches(files);
   const forfeits = forfeitsAmong(records);
-  const history: PlayedMatch[] = [];
+  const history: FinishedMatch[] = [];
   for (const record of records) {
     const { score, shots, shotsOnTarget, redCards, odds } = record;
-    if (record.status !== 'ft' || !score.ft || forfeits.has(record)) continue;
+    if (record.status !== 'ft' || !score.ft) continue;
     const timeline = timelineOf?.(record);
     const xg = record.xg ?? timeline?.xg;
+    const result = {
+      goals: score.ft,
+      halfTime: score.ht,
+      shots,
+      shotsOnTarget,
+      xg,
+      redCards,
+      odds,
+    };
     history.push({
       league: `l_${record.league.key}`,
       home: `t_${record.home.key}`,
       away: `t_${record.away.key}`,
       date: record.date,
       neutral: record.neutral ?? false,
-      result: { goals: score.ft, halfTime: score.ht, shots, shotsOnTarget, xg, redCards, odds },
+      result: forfeits.has(record) ? undefined : result,
+      score: { ht: score.ht, ft: score.ft },
       record,
       timeline,
     });
@@ -53,10 +64,13 @@ export async function readHistory(
   return history.sort((a, b) => (a.date < b.date ? -1 : Number(a.date !== b.date)));
 }
 
-export function goalsOnly(match: PlayedMatch): PlayedMatch {
-  return { ...match, result: { goals: match.result.goals } };
+/** Makes a way to hide part of what a match has to teach. */
+export function teaching(only: (result: MatchResult) => MatchResult) {
+  return (match: FinishedMatch): FinishedMatch => ({
+    ...match,
+    result: match.result && only(match.result),
+  });
 }
 
-export function withoutOdds(match: PlayedMatch): PlayedMatch {
-  return { ...match, result: { ...match.result, odds: undefined } };
-}
+export const goalsOnly = teaching(({ goals }) => ({ goals }));
+export const withoutOdds = teaching((result) => ({ ...result, odds: undefined }));

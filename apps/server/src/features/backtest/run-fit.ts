@@ -3,7 +3,7 @@ import { leastSquares, type Problem } from '@fmp/model/scoring/least-squares';
 import { SingleBar } from 'cli-progress';
 import { ExplainedError } from '../../explained-error.ts';
 import { inPlayProblem, ratingsProblem, xgProblem } from './fit-problems.ts';
-import { type HistoryOptions, type PlayedMatch, readHistory } from './history.ts';
+import { type FinishedMatch, type HistoryOptions, readHistory } from './history.ts';
 import { textTable } from './text-table.ts';
 
 interface FitOptions extends HistoryOptions {
@@ -33,12 +33,12 @@ function solve<Constants extends Record<keyof Constants, number>>(
   return free.map((name) => row(String(name), start[name], fitted[name]));
 }
 
-function firstHalfShare(history: PlayedMatch[]): string[][] {
+function firstHalfShare(history: FinishedMatch[]): string[][] {
   let [early, all] = [0, 0];
-  for (const { halfTime, goals } of history.map(({ result }) => result)) {
-    if (!halfTime) continue;
-    early += halfTime[0] + halfTime[1];
-    all += goals[0] + goals[1];
+  for (const { ht, ft } of history.map(({ score }) => score)) {
+    if (!ht) continue;
+    early += ht[0] + ht[1];
+    all += ft[0] + ft[1];
   }
   return all > 0 ? [row('firstHalfShare', FIRST_HALF_SHARE, early / all)] : [];
 }
