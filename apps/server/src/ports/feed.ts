@@ -14,6 +14,8 @@ export type Coverage =
   'events' | 'lineups' | 'statistics' | 'standings' | 'scorers' | 'players' | 'absences' | 'odds';
 
 export interface FeedLeague extends LeagueRecord {
+  /** In English, for the operator. */
+  countryName?: string;
   cup: boolean;
   /** Oldest first. */
   seasons: { year: number; current: boolean; covers: Coverage[] }[];

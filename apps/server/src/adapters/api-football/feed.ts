@@ -31,8 +31,7 @@ export function apiFootball({
     query: Query,
     read: (row: unknown, warn: Warn) => Row,
   ): Promise<Row[]> {
-    const warn: Warn = (problem) =>
-      log.warn({ path, query, problem }, 'part of a reply is unreadable');
+    const warn: Warn = (problem) => log.warn({ path, query }, problem);
     return readRows(await client.get(path, query), (row) => read(row, warn), warn);
   }
 

@@ -45,6 +45,7 @@ export const League = v.pipe(
       key: league.id,
       name: league.name,
       country: countryCode(country.name),
+      countryName: country.name.replaceAll('-', ' '),
       cup: league.type.toLowerCase() === 'cup',
       seasons: seasons
         .map(({ year, current, coverage }) => ({ year, current, covers: coverage }))

@@ -5,13 +5,12 @@ import { followedLeagues, matchesBetween } from './followed.ts';
 import type { Priority } from './kinds.ts';
 import { DAY, HOUR, MINUTE, SECOND, startOf } from './timing.ts';
 
+/** As often as the provider's scores change. All other work leaves enough requests for it. */
+export const LIVE_PACE = 15 * SECOND;
+
 const MATCH_LENGTH = 2 * HOUR;
-/** The day's remaining play is always provided for at this pace. */
-const RESERVED_PACE = 30 * SECOND;
-/** Live scores go faster than that while this share of the day's requests is to spare. */
-const FULL_PACE_SPARE = 0.15;
 /** So that a small plan still gets its fixtures. */
-const LARGEST_RESERVE = 0.6;
+const LARGEST_RESERVE = 0.8;
 /** A plan may be raised, or reset at another hour than expected. */
 const RECHECK_SPENT_AFTER = 15 * MINUTE;
 
@@ -70,7 +69,7 @@ async function liveNeeds(
     playTime += end - Math.max(kickoff, countedUntil);
     countedUntil = end;
   }
-  return { playTime, results: matches.length, requests: playTime / RESERVED_PACE + matches.length };
+  return { playTime, results: matches.length, requests: playTime / LIVE_PACE + matches.length };
 }
 
 /** Gives a check, to make before each request, that work of this priority may still go on. */
@@ -90,11 +89,10 @@ export async function createAllowance(
   };
 }
 
-/** The least time between live polls that lets the quota last the day. 0 while it is ample. */
-export async function livePace(context: FeedContext): Promise<number> {
+/** The least time between live polls that lets the quota last the day. */
+export async function affordablePace(context: FeedContext): Promise<number> {
   const quota = await readQuota(context);
   if (!quota || quota.dayLeft <= 0) return 0;
-  const { playTime, results, requests } = await liveNeeds(context);
-  if (quota.dayLeft > requests + FULL_PACE_SPARE * quota.dayLimit) return 0;
-  return Math.max(RESERVED_PACE, playTime / Math.max(quota.dayLeft - results, quota.dayLeft / 2));
+  const { playTime, results } = await liveNeeds(context);
+  return playTime / Math.max(quota.dayLeft - results, quota.dayLeft / 2);
 }

@@ -1,5 +1,6 @@
 import type { Job } from '../../job.ts';
 import type { Feed } from '../../ports/feed.ts';
+import { LIVE_PACE } from './budget.ts';
 import { refreshClubs } from './club-facts.ts';
 import type { FeedContext } from './context.ts';
 import { refreshDetails, refreshPastDetails } from './details.ts';
@@ -10,6 +11,7 @@ import { refreshLive } from './live.ts';
 import { pruneLiveReadings } from './live-readings.ts';
 import { refreshPreviews } from './previews.ts';
 import { pruneSyncs } from './syncs.ts';
+import { SECOND } from './timing.ts';
 
 /** A run asks the feed only for what is due, so most runs ask for little or nothing. */
 export function feedJobs(services: Omit<FeedContext, 'feed'>, feed: Feed): Job[] {
@@ -26,7 +28,7 @@ export function feedJobs(services: Omit<FeedContext, 'feed'>, feed: Feed): Job[]
   });
   return [
     job('feed-fixtures', 60, [refreshLeagues, refreshFixtures]),
-    job('feed-live', 15, [refreshLive]),
+    job('feed-live', LIVE_PACE / SECOND, [refreshLive]),
     job('feed-details', 60, [refreshDetails]),
     job('feed-match-day', 120, [refreshPreviews, refreshTables]),
     job('feed-reference', 300, [

@@ -39,9 +39,7 @@ export async function unfollowLeagues(context: StoreContext, keys: string[]): Pr
   const followed = (await followedLeagues(context)).map(({ key }) => key);
   const unknown = keys.find((key) => !followed.includes(key));
   if (unknown !== undefined) {
-    throw new ExplainedError(
-      `League "${unknown}" is not followed. "feed status" lists those that are.`,
-    );
+    throw new ExplainedError(`League "${unknown}" is not followed. "status" lists those that are.`);
   }
   await context.db.transaction(async (tx) => {
     await tx.orm.public.FollowedLeague.where({ source: context.feed.source.name })

@@ -2,7 +2,7 @@ import { isInPlay } from '@fmp/contract/matches';
 import { amendMatches } from '../ingest/store/save-matches.ts';
 import { asSoleWriter } from '../ingest/store/writing.ts';
 import { feedFreshness } from '../matches/freshness.ts';
-import { livePace } from './budget.ts';
+import { affordablePace } from './budget.ts';
 import type { FeedContext } from './context.ts';
 import {
   type FollowedLeague,
@@ -42,7 +42,17 @@ async function paceOf(
   );
   if (!next) return IDLE_PACE;
   const untilPlay = matches.some(isInPlay) ? 0 : next.kickoff - polledAt;
-  return Math.max(Math.min(untilPlay, IDLE_PACE), await livePace(context));
+  return Math.max(Math.min(untilPlay, IDLE_PACE), await affordablePace(context));
+}
+
+async function isPollDue(context: FeedContext, leagues: FollowedLeague[]): Promise<boolean> {
+  const last = await feedFreshness.read(context.db);
+  if (!last) return true;
+  const now = context.clock.now().getTime() + SLACK;
+  // A poll that was promised is made even if its match is off, or the data would count as stale.
+  if (now >= Date.parse(last.staleAfter) - GRACE) return true;
+  const answeredAt = Date.parse(last.answeredAt);
+  return now >= answeredAt + (await paceOf(context, leagues, answeredAt));
 }
 
 async function pollScores(context: FeedContext): Promise<void> {
@@ -50,18 +60,8 @@ async function pollScores(context: FeedContext): Promise<void> {
   const leagues = await followedLeagues(context);
   if (leagues.length === 0) return;
 
-  const last = await feedFreshness.read(db);
-  if (last) {
-    const answeredAt = Date.parse(last.answeredAt);
-    // The poll that was promised is made even if its match is off, or the data would count as stale.
-    const dueAt = Math.min(
-      Date.parse(last.staleAfter) - GRACE,
-      answeredAt + (await paceOf(context, leagues, answeredAt)),
-    );
-    if (clock.now().getTime() < dueAt - SLACK) return;
-  }
-
-  await refresh(context, 'live', [{ key: 'all', since: Number.POSITIVE_INFINITY }], async () => {
+  const since = (await isPollDue(context, leagues)) ? Number.POSITIVE_INFINITY : 0;
+  await refresh(context, 'live', [{ key: 'all', since }], async () => {
     const polledAt = clock.now();
     const listed = await readMatches(context, () => feed.live(leagues.map(({ key }) => key)));
     const pace = await paceOf(context, leagues, polledAt.getTime());

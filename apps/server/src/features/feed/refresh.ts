@@ -43,8 +43,9 @@ async function send(context: FeedContext, kind: Kind, requests: Request[]): Prom
   if (requests.length === 0) return;
   const { db, clock, feed, log } = context;
   const isAllowed = await createAllowance(context, KINDS[kind]);
-  for (const request of requests) {
-    if (!(await isAllowed())) return;
+  for (const [sent, request] of requests.entries()) {
+    const waiting = `${kind}: the plan's limits leave ${requests.length - sent} requests for later`;
+    if (!(await isAllowed())) return log.info(waiting);
     const pieces = { source: feed.source, kind, keys: request.keys };
     const askedAt = clock.now();
     try {
@@ -52,12 +53,12 @@ async function send(context: FeedContext, kind: Kind, requests: Request[]): Prom
       await writeSyncs(db, pieces, { syncedAt: askedAt });
     } catch (error) {
       const failure = error instanceof FeedError && error.failure;
-      if (failure === 'limit') return log.warn({ kind }, 'the request limit is reached');
+      if (failure === 'limit') return log.warn(waiting);
       const wait = KINDS[kind].retryAfter * (failure === 'refused' ? REFUSAL_PATIENCE : 1);
       const { message } = error as Error;
       await writeSyncs(db, pieces, { dueAt: new Date(askedAt.getTime() + wait), error: message });
       if (failure !== 'refused') throw error;
-      log.warn({ kind, keys: request.keys }, message);
+      log.warn({ keys: request.keys }, `${kind}: ${message}`);
     }
   }
 }

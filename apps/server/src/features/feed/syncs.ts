@@ -3,7 +3,7 @@ import type { Source } from '../ingest/match-record.ts';
 import { inBatches } from '../ingest/store/writing.ts';
 import type { StoreContext } from './context.ts';
 import type { Kind } from './kinds.ts';
-import { DAY } from './timing.ts';
+import { DAY, HOUR } from './timing.ts';
 
 /** `state` is no request of its own: it dates the last reply that told how a match stands. */
 interface Pieces {
@@ -66,4 +66,20 @@ export async function pruneSyncs({ db, clock }: StoreContext): Promise<void> {
 /** Names a league's season, so that a new season falls due at once. */
 export function seasonKey(key: string, season: number): string {
   return `${key} ${season}`;
+}
+
+/** When data of a kind last arrived, and why each piece that is being retried has failed. */
+export async function healthOf(
+  { db, clock, feed }: StoreContext,
+  kind: Kind,
+): Promise<{ syncedAt: Date | null; errors: string[] }> {
+  const syncs = db.orm.public.FeedSync.where({ source: feed.source.name, kind });
+  const latest = await syncs
+    .where((sync) => sync.syncedAt.isNotNull())
+    .orderBy((sync) => sync.syncedAt.desc())
+    .first();
+  const failed = await syncs
+    .where((sync) => sync.dueAt.gt(new Date(clock.now().getTime() - HOUR)))
+    .all();
+  return { syncedAt: latest?.syncedAt ?? null, errors: failed.flatMap(({ error }) => error ?? []) };
 }
