@@ -30,5 +30,5 @@ export interface Billing {
   /** Quietly verifies purchases that were cut short or complete later, until it is stopped. */
   recover(verify: Verify): () => void;
   /** Opens the store's own page, where a subscription is changed or cancelled. */
-  manage(): Promise<void>;
+  manage(tier: PaidTier): Promise<void>;
 }

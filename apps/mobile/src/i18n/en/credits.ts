@@ -1,1 +1,22 @@
-export const credits = {} as const;
+export const credits = {
+  title: 'Get credits',
+  worth: 'One credit pays for one analysis. Credits never expire.',
+  watched: 'Videos watched today',
+  perVideo: 'Credits per video',
+  untilReset: 'Resets in',
+  minutes: '{{minutes}} min',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  watch: 'Watch a video',
+  confirming: 'Confirming your reward…',
+  granted_one: '{{count}} credit added.',
+  granted_other: '{{count}} credits added.',
+  unconfirmed: 'Reward not confirmed. If the confirmation comes later, you will still get it.',
+  skipped: 'The video was closed early, so it did not count.',
+  noVideo: 'No video is available right now. Try again later.',
+  noConsent: 'Videos can play once you have made your ad privacy choices. Try again.',
+  noAds: 'Your plan has no ads. Credits are used once the day’s analyses run out.',
+  upgrade: 'Premium has {{analyses}} analyses a day and no ads',
+  happyHour: 'Happy Hour',
+  happyHourPays: '{{count}} credits a video',
+  privacy: 'Ad privacy choices',
+} as const;
