@@ -2,7 +2,10 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { databaseWithoutFootball, folderOf } from '@fmp/dev/testing/match-records';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+
+// Each command is a process of its own.
+vi.setConfig({ testTimeout: 180_000 });
 
 const { db, url } = await databaseWithoutFootball();
 const { Match, MatchRating, Team } = db.orm.public;

@@ -5,6 +5,7 @@ import { findMatchFiles } from '../features/ingest/files/read-files.ts';
 import { type ImportSummary, importFiles } from '../features/ingest/import-files.ts';
 import { linkByHand } from '../features/ingest/links/link-by-hand.ts';
 import { findUnlinked } from '../features/ingest/links/unlinked.ts';
+import { updateTrackRecord } from '../features/predictions/update-track-record.ts';
 import { updateRatings } from '../features/ratings/update-ratings.ts';
 import { withDatabase } from './with-database.ts';
 
@@ -40,8 +41,9 @@ function printSummary(fileCount: number, summary: ImportSummary): void {
 }
 
 async function catchUpRatings(db: Database): Promise<void> {
-  process.stdout.write('Updating the ratings… ');
+  process.stdout.write('Updating the ratings and the track record… ');
   await updateRatings(db);
+  await updateTrackRecord(db);
   console.log('done.');
 }
 

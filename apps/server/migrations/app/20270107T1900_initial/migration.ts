@@ -1,6 +1,6 @@
 #!/usr/bin/env -S node
-import type { Contract as End } from '../../snapshots/66df76dfc22678161f0ffff7de67a83aaeab02a84b5741cc95d15bc3fdc55dd0/contract';
-import endContract from '../../snapshots/66df76dfc22678161f0ffff7de67a83aaeab02a84b5741cc95d15bc3fdc55dd0/contract.json' with { type: 'json' };
+import type { Contract as End } from '../../snapshots/d7832e457d50ea63e9d18d6480442c2b8557477d00450e3d49e2b8f9c0ed6327/contract';
+import endContract from '../../snapshots/d7832e457d50ea63e9d18d6480442c2b8557477d00450e3d49e2b8f9c0ed6327/contract.json' with { type: 'json' };
 import {
   Migration,
   MigrationCLI,
@@ -208,6 +208,24 @@ export default class M extends Migration<never, End> {
         constraints: [
           primaryKey(['id']),
           checkExpression('happy_hour_pays_more_115451e1', sql`"creditsPerVideo" >= 2`),
+        ],
+      }),
+      this.createTable({
+        schema: 'public',
+        table: 'ImportedFile',
+        columns: [
+          col('changed', 'text[]', {
+            notNull: true,
+            codecRef: { codecId: 'pg/text@1', many: true },
+          }),
+          col('version', 'text', { notNull: true, codecRef: { codecId: 'pg/text@1' } }),
+        ],
+        constraints: [
+          primaryKey(['version']),
+          checkExpression(
+            'ImportedFile_changed_elem_not_null_12b55405',
+            sql`array_position("changed", NULL) IS NULL`,
+          ),
         ],
       }),
       this.createTable({

@@ -21,3 +21,11 @@ model SourceKey {
   @@id([source, kind, key])
   @@index([storedId])
 }
+
+/// Lets a repeated import know which matches a later file is going to correct again.
+model ImportedFile {
+  /// Its path, size and time of last change.
+  version String   @id
+  /// The ids of the stored matches that it changed.
+  changed String[]
+}

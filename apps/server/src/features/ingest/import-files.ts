@@ -2,9 +2,10 @@ import type { Database } from '../../db/database.ts';
 import { printable, refusalOf } from './bad-input.ts';
 import type { MatchFile, ReadOptions } from './files/match-file.ts';
 import { readMatchFile } from './files/read-files.ts';
+import { loadHistory } from './import-history.ts';
 import { namedRows } from './store/keys.ts';
 import { saveLeagues, saveTeams } from './store/names.ts';
-import { type SavedMatch, saveMatches } from './store/save-matches.ts';
+import { type SavedMatch, type SaveOptions, saveMatches } from './store/save-matches.ts';
 
 export interface ImportSummary {
   matches: Record<SavedMatch['outcome'], number>;
@@ -17,12 +18,12 @@ export interface ImportSummary {
 function saveFile(
   db: Database,
   { source, records, leagues, teams }: MatchFile,
-  onBatch: (shareOfFile: number) => void,
+  options: SaveOptions,
 ): Promise<SavedMatch[]> {
   return db.transaction(async (tx) => {
     if (leagues) await saveLeagues(tx, source, leagues);
     if (teams) await saveTeams(tx, source, teams);
-    return saveMatches(tx, source, records, onBatch);
+    return saveMatches(tx, source, records, options);
   });
 }
 
@@ -48,14 +49,19 @@ export async function importFiles(
   const matches = { added: 0, changed: 0, unchanged: 0 };
   const notes: string[] = [];
   const refusals: string[] = [];
-  for (const [index, path] of paths.entries()) {
+  const history = await loadHistory(db, paths);
+  for (const [index, { path, isOutdated, remember }] of history.entries()) {
     let filesDone = index;
     try {
       const file = await readMatchFile(path, options);
-      const saved = await saveFile(db, file, (share) => {
-        filesDone += share;
-        onProgress?.(filesDone);
+      const saved = await saveFile(db, file, {
+        skip: isOutdated,
+        onBatch(share) {
+          filesDone += share;
+          onProgress?.(filesDone);
+        },
       });
+      await remember(saved);
       for (const { outcome } of saved) matches[outcome]++;
       for (const note of file.notes) notes.push(`${path}: ${printable(note)}`);
     } catch (error) {

@@ -1,4 +1,4 @@
-import type { Queries } from '../../../db/database.ts';
+import type { Transaction } from '../../../db/database.ts';
 import type { KeyedMatch } from '../match-record.ts';
 import { findLinks } from '../rules/find-links.ts';
 import { dateSpan } from '../rules/same-match.ts';
@@ -13,7 +13,7 @@ const EVIDENCE_DAYS = 120;
  * Links whatever these matches, with those around them, prove to be one club or league.
  * Gives the id that replaces each match that turned out to be a duplicate.
  */
-export async function linkSources(q: Queries, rows: MatchRow[]): Promise<Map<string, string>> {
+export async function linkSources(q: Transaction, rows: MatchRow[]): Promise<Map<string, string>> {
   const countries: KeyedMatch[][] = [];
   for (const { leagueIds, sourceCount } of rows.length > 0 ? await sharedCountries(q) : []) {
     const own = rows.filter(({ leagueId }) => leagueIds.includes(leagueId));

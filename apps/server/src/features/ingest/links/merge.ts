@@ -1,6 +1,7 @@
 import { or } from '@prisma/orm-postgres/orm-client';
 import { announce } from '../../../db/changes.ts';
-import type { Queries } from '../../../db/database.ts';
+import type { Queries, Transaction } from '../../../db/database.ts';
+import { withLock } from '../../../db/lock.ts';
 import type { KeyedMatch } from '../match-record.ts';
 import { type Links, relinked } from '../rules/find-links.ts';
 import { type Entry, isFixtureKey, MatchBook } from '../rules/match-book.ts';
@@ -87,19 +88,22 @@ async function trustedNames(
  * Makes one record of each linked pair of clubs or leagues, and of the matches that they share.
  * Gives the id that replaces each duplicate match.
  */
-export async function mergeLinked(q: Queries, links: Links): Promise<Map<string, string>> {
+export async function mergeLinked(writer: Transaction, links: Links): Promise<Map<string, string>> {
   if (links.league.size + links.team.size === 0) return new Map();
-  const { League, Team } = q.orm.public;
-  for (const [id, name] of await trustedNames(q, 'team', links))
-    await Team.where({ id }).updateAndCount({ name });
-  for (const [id, name] of await trustedNames(q, 'league', links))
-    await League.where({ id }).updateAndCount({ name });
+  // An update of the ratings must not be writing rows for matches that are about to go.
+  return withLock(writer, 'ratings', async (q) => {
+    const { League, Team } = q.orm.public;
+    for (const [id, name] of await trustedNames(q, 'team', links))
+      await Team.where({ id }).updateAndCount({ name });
+    for (const [id, name] of await trustedNames(q, 'league', links))
+      await League.where({ id }).updateAndCount({ name });
 
-  const duplicates = await mergeMatches(q, links);
-  await replaceTeams(q, links.team);
-  await replaceLeagues(q, links.league);
-  for (const topic of ['match', 'matchFacts', 'league', 'predictions', 'user'] as const) {
-    await announce(q, topic);
-  }
-  return duplicates;
+    const duplicates = await mergeMatches(q, links);
+    await replaceTeams(q, links.team);
+    await replaceLeagues(q, links.league);
+    for (const topic of ['match', 'matchFacts', 'league', 'predictions', 'user'] as const) {
+      await announce(q, topic);
+    }
+    return duplicates;
+  });
 }

@@ -17,6 +17,14 @@ export async function replaceMatches(q: Queries, replacements: Replacements): Pr
       select "userId", r.value, "addedAt"
       from "TrackedMatch" join json_each_text(${ids}::json) r on "matchId" = r.key
       on conflict do nothing`,
+    sql`update "DailyUsage" set "infoMatchIds" =
+        array(select coalesce(${ids}::jsonb ->> id, id) from unnest("infoMatchIds") id)
+      where ${ids}::jsonb ?| "infoMatchIds"`,
+    // Revision 0 has it settled again, against the match that stays.
+    sql`update "Publication" set "matchId" = r.value, "matchRevision" = 0
+      from json_each_text(${ids}::json) r
+      where "matchId" = r.key
+        and date not in (select date from "Publication" where "matchId" = r.value)`,
     sql`update "MatchEvent" set "matchId" = r.value from json_each_text(${ids}::json) r
       where "matchId" = r.key and not exists (select from "MatchEvent" where "matchId" = r.value)`,
     sql`update "MatchFacts" set "matchId" = r.value from json_each_text(${ids}::json) r
@@ -34,6 +42,8 @@ export async function replaceTeams(q: Queries, replacements: Replacements): Prom
     await run(q, [
       sql`update "Analysis" set "homeTeamId" = ${to} where "homeTeamId" = ${from}`,
       sql`update "Analysis" set "awayTeamId" = ${to} where "awayTeamId" = ${from}`,
+      sql`update "Publication" set "homeTeamId" = ${to} where "homeTeamId" = ${from}`,
+      sql`update "Publication" set "awayTeamId" = ${to} where "awayTeamId" = ${from}`,
       sql`update "ClubFacts" set "teamId" = ${to}
         where "teamId" = ${from} and not exists (select from "ClubFacts" where "teamId" = ${to})`,
       sql`update "LeagueFacts" set

@@ -23,6 +23,12 @@ export interface SavedMatch {
   outcome: 'added' | 'changed' | 'unchanged';
 }
 
+export interface SaveOptions {
+  /** Whether to leave this stored match as it is. */
+  skip?: (matchId: string) => boolean;
+  onBatch?: (shareOfRecords: number) => void;
+}
+
 /** Stores the records' leagues and teams, and puts their stored ids in place of their keys. */
 async function withStoredIds(
   q: Queries,
@@ -119,13 +125,14 @@ export function saveMatches(
   db: Writable,
   source: Source,
   records: MatchRecord[],
-  onBatch?: (shareOfRecords: number) => void,
+  { skip, onBatch }: SaveOptions = {},
 ): Promise<SavedMatch[]> {
   return asSoleWriter(db, async (tx) => {
     const written = new Set<Edit>();
     const edits = await inBatches(records, async (batch) => {
       const planned = await planEdits(tx, source, await withStoredIds(tx, source, batch));
-      for (const edit of await writeMatches(tx, [...new Set(planned)])) written.add(edit);
+      const wanted = [...new Set(planned)].filter(({ before }) => !before || !skip?.(before.id));
+      for (const edit of await writeMatches(tx, wanted)) written.add(edit);
       onBatch?.(batch.length / records.length);
       return planned;
     });

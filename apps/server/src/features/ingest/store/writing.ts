@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '../../../db/database.ts';
+import { withLock } from '../../../db/lock.ts';
 
 /** The database, or a transaction that the write is to be part of. */
 export type Writable = Database | Transaction;
@@ -8,12 +9,7 @@ export function asSoleWriter<Result>(
   db: Writable,
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await tx.execute(
-      tx.raw.sql`select pg_advisory_xact_lock(hashtext('ingest'))`.affectedCount().build(),
-    );
-    return work(tx);
-  });
+  return withLock(db, 'ingest', work);
 }
 
 /** Keeps a statement well under PostgreSQL's 65,535 parameters. */
