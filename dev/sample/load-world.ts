@@ -1,9 +1,10 @@
 import type { FeedContext } from '@fmp/server/features/feed/context';
+import { followedLeagues } from '@fmp/server/features/feed/followed';
 import { followLeagues } from '@fmp/server/features/feed/leagues';
 import { readMatches } from '@fmp/server/features/feed/readings';
 import { DAY, HOUR, MINUTE, startOf } from '@fmp/server/features/feed/timing';
-import { predictionJobs } from '@fmp/server/features/predictions/jobs';
-import { ratingJobs } from '@fmp/server/features/ratings/jobs';
+import { updatePredictions } from '@fmp/server/features/predictions/update-predictions';
+import { updateRatings } from '@fmp/server/features/ratings/update-ratings';
 import { allJobs } from '@fmp/server/jobs';
 import type { Services } from '@fmp/server/services';
 import { sampleFeed } from './feed.ts';
@@ -11,20 +12,19 @@ import { LEAGUES } from './leagues.ts';
 import { reportOf, summaryOf } from './report.ts';
 import { matchesBetween } from './season.ts';
 
-const HISTORY = 61 * DAY;
+/** Predictions are published a week ahead, so a run every five days misses no match. */
+const RUNS_DAYS_AGO = [61, 56, 51, 46, 41, 36, 31, 26, 21, 16, 11, 6, 1, 0];
 /** Results from before the history, so that its first predictions have something to go on. */
 const WARM_UP = 20 * DAY;
 /** The time of day at which the previous date's matches have all ended. */
-const DAILY_RUN = 59 * MINUTE;
+const RUN_TIME = 59 * MINUTE;
 const MATCH_LENGTH = 2 * HOUR;
 /** Matches that kicked off this recently are replayed reading by reading, which gives them pressure. */
 const RECENT = 5 * HOUR;
 const READING_INTERVAL = 2 * MINUTE;
 
-type Context = Services & FeedContext;
-
 /** When the sample feed was last read into this database, if ever. */
-async function lastReading({ db, feed }: Context): Promise<number | undefined> {
+async function lastReading({ db, feed }: FeedContext): Promise<number | undefined> {
   const latest = await db.orm.public.FeedSync.where({ source: feed.source.name })
     .where((sync) => sync.syncedAt.isNotNull())
     .orderBy((sync) => sync.syncedAt.desc())
@@ -32,27 +32,27 @@ async function lastReading({ db, feed }: Context): Promise<number | undefined> {
   return latest?.syncedAt?.getTime();
 }
 
-/** Does once for each missed day what the worker would have: store, rate, settle and publish. */
-async function replayDays(
-  context: Context,
-  now: number,
-  readAt: number | undefined,
-): Promise<void> {
-  const start = startOf(DAY, now - HISTORY) + DAILY_RUN;
-  let storedUntil = readAt ?? start - WARM_UP;
-  for (let time = start; time < now - RECENT; time += DAY) {
-    if (time < storedUntil) continue;
+/** Stores, rates, publishes and settles as the worker would have, on a clock set in the past. */
+async function replayHistory(context: FeedContext, now: number, readAt?: number): Promise<void> {
+  const sampleLeagues = (await followedLeagues(context)).map(({ id }) => id);
+  const planned = RUNS_DAYS_AGO.map((days) => startOf(DAY, now) - days * DAY + RUN_TIME).filter(
+    (time) => time < now - RECENT,
+  );
+  // Repeating the last reading completes a run that was cut off.
+  const runs = readAt ? [readAt, ...planned.filter((time) => time > readAt)] : planned;
+
+  for (const [index, time] of runs.entries()) {
+    const previous = runs[index - 1] ?? readAt ?? time - WARM_UP;
+    const matches = matchesBetween(previous - MATCH_LENGTH, runs[index + 1] ?? now);
     const then = { ...context, clock: { now: () => new Date(time) } };
-    const nextRun = time + DAY < now - RECENT ? time + DAY : now;
-    const matches = matchesBetween(storedUntil - MATCH_LENGTH, nextRun);
     await readMatches(then, async () => matches.map((match) => summaryOf(match, time)));
-    for (const job of [...ratingJobs(then), ...predictionJobs(then)]) await job.run();
-    storedUntil = time;
+    await updateRatings(context.db);
+    await updatePredictions(then, sampleLeagues);
   }
 }
 
 /** The matches run side by side, each from its own kick-off, which takes the fewest writes. */
-async function replayRecentPlay(context: Context, now: number, readAt = 0): Promise<void> {
+async function replayRecentPlay(context: FeedContext, now: number, readAt = 0): Promise<void> {
   const matches = matchesBetween(now - RECENT, now);
   for (let elapsed = MINUTE; elapsed < MATCH_LENGTH; elapsed += READING_INTERVAL) {
     const missed = matches.filter(
@@ -79,7 +79,7 @@ export async function loadSampleWorld(services: Services): Promise<void> {
     feed,
     LEAGUES.map(({ key }) => key),
   );
-  await replayDays(context, now, readAt);
+  await replayHistory(context, now, readAt);
   await replayRecentPlay(context, now, readAt);
   for (const job of allJobs(services, feed)) await job.run();
 }

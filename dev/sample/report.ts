@@ -1,5 +1,5 @@
 import type { MatchEvent } from '@fmp/contract/match-facts';
-import { DAY, MINUTE } from '@fmp/server/features/feed/timing';
+import { DAY, MINUTE, startOf } from '@fmp/server/features/feed/timing';
 import type { FeedMatch } from '@fmp/server/ports/feed';
 import { isoDate } from './calendar.ts';
 import { coachOf } from './clubs.ts';
@@ -11,7 +11,7 @@ import { teamSheet } from './selection.ts';
 import { scoreOf, statisticsOf } from './statistics.ts';
 
 /** How long before kick-off each becomes known. */
-const NOTICE = { postponement: 180 * MINUTE, newDate: 2 * DAY, lineups: 60 * MINUTE };
+const NOTICE = { postponement: 180 * MINUTE, newDate: 4 * DAY, lineups: 60 * MINUTE };
 
 const minutesIn = ({ kickoff }: SampleMatch, now: number): number =>
   Math.floor((now - kickoff) / MINUTE);
@@ -54,7 +54,8 @@ function stateAt(
 /** A match's line in a list of fixtures, with the figures that ratings read once it is over. */
 export function summaryOf(match: SampleMatch, now: number): FeedMatch {
   const { league, play, postponedFrom } = match;
-  const awaitsDate = postponedFrom !== undefined && now < match.kickoff - NOTICE.newDate;
+  const awaitsDate =
+    postponedFrom !== undefined && now < startOf(DAY, match.kickoff - NOTICE.newDate);
   const kickoff = awaitsDate ? postponedFrom : match.kickoff;
   const summary: FeedMatch = {
     key: match.key,
