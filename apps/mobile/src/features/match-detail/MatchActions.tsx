@@ -9,7 +9,7 @@ import { TrackButton } from '../tracking/TrackButton';
 import { MatchAction } from './MatchAction';
 
 export function MatchActions({ match }: { match: Match }): ReactElement {
-  const { t } = useTranslation('detail');
+  const { t } = useTranslation(['info', 'insights']);
   const navigation = useNavigation();
   return (
     <View style={[layout.wrap, styles.actions]}>
@@ -17,12 +17,12 @@ export function MatchActions({ match }: { match: Match }): ReactElement {
       <RemindButton match={match} />
       <MatchAction
         icon="information-outline"
-        label={t('info')}
+        label={t('info:title')}
         onPress={() => navigation.navigate('Info', { matchId: match.id })}
       />
       <MatchAction
         icon="lightbulb-on-outline"
-        label={t('insights')}
+        label={t('insights:title')}
         onPress={() => navigation.navigate('Insights', { matchId: match.id })}
       />
     </View>

@@ -17,13 +17,20 @@ interface Props {
   matches: Match[];
   /** A match on any other day shows its date. */
   date: string;
+  showsHalfTime?: boolean;
   header?: ReactNode;
   empty: ReactElement;
   footer?: ReactElement;
 }
 
 /** Matches in a card for each league. */
-export function MatchGroups({ query, matches, date, ...parts }: Props): ReactElement {
+export function MatchGroups({
+  query,
+  matches,
+  date,
+  showsHalfTime,
+  ...parts
+}: Props): ReactElement {
   const starred = useStarredLeagues();
   const countryName = useCountryName();
   const { compare } = useFormat();
@@ -50,6 +57,7 @@ export function MatchGroups({ query, matches, date, ...parts }: Props): ReactEle
               match={row.match}
               isLast={row.isLast}
               showsDate={localDate(row.match.kickoffAt) !== date}
+              showsHalfTime={showsHalfTime}
             />
           </View>
         )

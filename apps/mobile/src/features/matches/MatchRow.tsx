@@ -2,6 +2,7 @@ import { isInPlay, type Match } from '@fmp/contract/matches';
 import { SIDES } from '@fmp/contract/primitives';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Crest } from '../../ui/Crest';
@@ -18,15 +19,24 @@ interface Props {
   isLast: boolean;
   /** It is on another day than the rest of the list. */
   showsDate: boolean;
+  showsHalfTime?: boolean;
 }
 
-export const MatchRow = memo(function MatchRow({ match, isLast, showsDate }: Props): ReactElement {
+export const MatchRow = memo(function MatchRow({
+  match,
+  isLast,
+  showsDate,
+  showsHalfTime,
+}: Props): ReactElement {
+  const { t } = useTranslation('matches');
   const navigation = useNavigation();
   const words = useMatchWords();
   const format = useFormat();
   const { surface, hairline } = usePalette();
   const clockWidth = 46 * useWindowDimensions().fontScale;
   const isLive = isInPlay(match);
+  const { ht } = match.score;
+  const halfTime = showsHalfTime && match.status !== 'ht' && ht && format.score(ht);
 
   return (
     <View
@@ -37,7 +47,7 @@ export const MatchRow = memo(function MatchRow({ match, isLast, showsDate }: Pro
       ]}
     >
       <SpokenTap
-        spoken={words.spoken(match)}
+        spoken={words.spoken(match) + (halfTime ? `, ${t('long.ht')} ${halfTime}` : '')}
         onPress={() => navigation.navigate('Match', { matchId: match.id })}
         style={layout.fill}
       >
@@ -63,6 +73,11 @@ export const MatchRow = memo(function MatchRow({ match, isLast, showsDate }: Pro
                 )}
               </View>
             ))}
+            {halfTime && (
+              <Text variant="caption" align="right">
+                {t('short.ht')} {halfTime}
+              </Text>
+            )}
           </View>
         </View>
       </SpokenTap>

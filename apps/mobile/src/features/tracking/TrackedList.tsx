@@ -45,6 +45,7 @@ export function TrackedList(): ReactElement {
       query={query}
       matches={matches}
       date={today}
+      showsHalfTime
       empty={<EmptyState icon="bookmark-outline" title={t('empty.title')} hint={t('empty.hint')} />}
       footer={matches.length > 0 ? footer : undefined}
     />

@@ -1,7 +1,5 @@
 export const detail = {
   title: 'Match',
-  info: 'Info',
-  insights: 'Insights',
   goal: 'Goal',
   redCard: 'Red card',
   sections: {

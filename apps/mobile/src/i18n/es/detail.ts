@@ -2,8 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const detail: Catalogue['detail'] = {
   title: 'Partido',
-  info: 'Info',
-  insights: 'Claves',
   goal: 'Gol',
   redCard: 'Tarjeta roja',
   sections: {

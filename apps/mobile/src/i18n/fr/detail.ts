@@ -2,8 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const detail: Catalogue['detail'] = {
   title: 'Match',
-  info: 'Infos',
-  insights: 'Tendances',
   goal: 'But',
   redCard: 'Carton rouge',
   sections: {

@@ -2,8 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const detail: Catalogue['detail'] = {
   title: 'Partita',
-  info: 'Info',
-  insights: 'Spunti',
   goal: 'Gol',
   redCard: 'Cartellino rosso',
   sections: {

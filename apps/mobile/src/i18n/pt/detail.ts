@@ -2,8 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const detail: Catalogue['detail'] = {
   title: 'Jogo',
-  info: 'Info',
-  insights: 'Destaques',
   goal: 'Gol',
   redCard: 'Cartão vermelho',
   sections: {

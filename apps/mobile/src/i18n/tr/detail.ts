@@ -2,8 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const detail: Catalogue['detail'] = {
   title: 'Maç',
-  info: 'Bilgi',
-  insights: 'İçgörüler',
   goal: 'Gol',
   redCard: 'Kırmızı kart',
   sections: {

@@ -6,17 +6,18 @@ import { Text } from '../../../ui/Text';
 import { usePalette } from '../../../ui/theme';
 import { type Player, shirtName } from './formation';
 
-const LINE = 1.5;
+const LINE = 2;
 
 function Markings({ side }: { side: Side }): ReactElement {
-  const chalk = { borderColor: usePalette().primary, borderWidth: LINE };
+  const { primary } = usePalette();
+  const chalk = { borderColor: primary, borderWidth: LINE };
   return (
     <View style={[StyleSheet.absoluteFill, styles.markings, side === 'away' && styles.turned]}>
       <View style={[chalk, styles.penaltyArea]}>
         <View style={[chalk, styles.goalArea]} />
       </View>
       <View style={[chalk, styles.centreCircle]} />
-      <View style={[chalk, styles.halfwayLine]} />
+      <View style={[styles.halfwayLine, { backgroundColor: primary }]} />
     </View>
   );
 }
@@ -77,10 +78,10 @@ const styles = StyleSheet.create({
   player: { flex: 1, maxWidth: '32%', alignItems: 'center', gap: 2 },
   shirt: { width: 30, height: 30, borderRadius: 15 },
   name: { alignSelf: 'stretch', fontSize: 11, lineHeight: 14, fontWeight: '500' },
-  markings: { alignItems: 'center', opacity: 0.2 },
+  markings: { alignItems: 'center', opacity: 0.16 },
   turned: { transform: [{ rotate: '180deg' }] },
   penaltyArea: { width: '56%', height: 66, marginTop: -LINE, alignItems: 'center' },
   goalArea: { width: '46%', height: 26, marginTop: -LINE },
   centreCircle: { position: 'absolute', bottom: -44, width: 88, height: 88, borderRadius: 44 },
-  halfwayLine: { position: 'absolute', bottom: -2, width: '100%' },
+  halfwayLine: { position: 'absolute', bottom: 0, width: '100%', height: LINE / 2 },
 });

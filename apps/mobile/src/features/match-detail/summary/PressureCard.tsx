@@ -37,14 +37,18 @@ function chartOf({ match, pressure, events }: MatchDetail, palette: Palette): Ch
           value: [minute, value],
           itemStyle: { color: value > 0 ? palette.home : palette.away },
         })),
-        markArea: {
-          itemStyle: { color: palette.hairline, opacity: 0.5 },
-          data: gaps.map(({ from, to }) => [{ xAxis: from }, { xAxis: to }]),
-        },
       },
       {
         type: 'scatter',
         symbolSize: 9,
+        // On the bars' own series, an area would snap to the labelled minutes.
+        markArea: {
+          itemStyle: { color: palette.hairline, opacity: 0.6 },
+          data: gaps.map(({ from, to }) => [
+            { xAxis: from - 1 },
+            { xAxis: Math.min(to + 1, length) },
+          ]),
+        },
         itemStyle: { color: palette.text, opacity: 1 },
         data: goals.map(({ minute, side }) => [
           minute,

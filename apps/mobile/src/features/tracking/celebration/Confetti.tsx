@@ -13,8 +13,8 @@ const PIECES = Array.from({ length: COUNT }, (_, index) => {
     id: index,
     x: reach * Math.cos(index * GOLDEN_ANGLE),
     y: 170 + 0.8 * reach * Math.sin(index * GOLDEN_ANGLE),
-    turn: `${(index % 2 ? 1 : -1) * (360 + index * 17)}deg`,
-    goneAt: 2800 + (index % 7) * 200,
+    fall: 260 + (index % 7) * 40,
+    turn: (index % 2 ? 1 : -1) * (120 + index * 6),
     backgroundColor: COLOURS[index % COLOURS.length],
   };
 });
@@ -25,25 +25,23 @@ export const Confetti = memo(function Confetti({
 }: {
   elapsed: Animated.Value;
 }): ReactElement {
+  const flight = keyframes(elapsed, { 200: 0, 700: 1, 4000: 2 });
+  const through = (...outputRange: number[] | string[]) =>
+    flight.interpolate({ inputRange: [0, 1, 2], outputRange });
+  const opacity = keyframes(elapsed, { 200: 0, 300: 1, 2600: 1, 3600: 0 });
+
   return (
     <View aria-hidden testID="confetti" style={styles.origin}>
-      {PIECES.map(({ id, x, y, turn, goneAt, backgroundColor }) => (
-        <Animated.View
-          key={id}
-          style={[
-            styles.piece,
-            {
-              backgroundColor,
-              opacity: keyframes(elapsed, { 200: 0, 300: 1, [goneAt - 700]: 1, [goneAt]: 0 }),
-              transform: [
-                { translateX: keyframes(elapsed, { 200: 0, 700: x, [goneAt]: x * 1.2 }) },
-                { translateY: keyframes(elapsed, { 200: 0, 700: y, [goneAt + 800]: y + 460 }) },
-                { rotate: keyframes(elapsed, { 0: '0deg', [goneAt]: turn }) },
-              ],
-            },
-          ]}
-        />
-      ))}
+      {PIECES.map(({ id, x, y, fall, turn, backgroundColor }) => {
+        const transform = [
+          { translateX: through(0, x, 1.2 * x) },
+          { translateY: through(0, y, y + fall) },
+          { rotate: through('0deg', `${turn}deg`, `${3 * turn}deg`) },
+        ];
+        return (
+          <Animated.View key={id} style={[styles.piece, { backgroundColor, opacity, transform }]} />
+        );
+      })}
     </View>
   );
 });
