@@ -26,7 +26,7 @@ export const Confetti = memo(function Confetti({
   elapsed: Animated.Value;
 }): ReactElement {
   const flight = keyframes(elapsed, { 200: 0, 700: 1, 4000: 2 });
-  const through = (...outputRange: number[] | string[]) =>
+  const through = <Value extends number | string>(...outputRange: Value[]) =>
     flight.interpolate({ inputRange: [0, 1, 2], outputRange });
   const opacity = keyframes(elapsed, { 200: 0, 300: 1, 2600: 1, 3600: 0 });
 
