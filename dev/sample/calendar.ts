@@ -57,12 +57,13 @@ function kickoffOf(league: SampleLeague, day: number, turn: number): number {
   return time - (time % QUARTER_HOUR);
 }
 
-/** The circle method. Its second lap has the other parity, which gives the return matches. */
+/** The circle method. A lap has an odd number of rounds, so the second swaps every venue. */
 function pairings(clubs: Club[], round: number): Pick<Fixture, 'home' | 'away'>[] {
   const circle = clubs.slice(1);
+  const pivot = (round * clubs.length) / 2;
   return Array.from({ length: clubs.length / 2 }, (_, index) => {
-    const one = index === 0 ? cyclic(clubs, 0) : cyclic(circle, (round * clubs.length) / 2 + index);
-    const other = cyclic(circle, (round * clubs.length) / 2 - index);
+    const one = index === 0 ? cyclic(clubs, 0) : cyclic(circle, pivot + index);
+    const other = cyclic(circle, pivot - index);
     return round % 2 === 0 ? { home: one, away: other } : { home: other, away: one };
   });
 }

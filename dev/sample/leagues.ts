@@ -59,7 +59,7 @@ const SKETCHES: LeagueSketch[] = [
     names: {
       initials: list('A, Â, B, D, F, G, J, L, N, R, T, V'),
       stems: list(
-        'Alcaç, Barroc, Carvalh, Espinh, Folgos, Gonç, Lour, Maçar, Outel, Pedr, Salgu, Tourig',
+        'Alcaç, Barroc, Cascalh, Espinh, Folgos, Gonç, Lour, Maçar, Outel, Pedr, Salgu, Tourig',
       ),
       endings: list('ão, ães, eira, inho, al, ela, edo, ário, oso, ões'),
     },
@@ -82,7 +82,7 @@ const SKETCHES: LeagueSketch[] = [
     names: {
       initials: list('Á, C, D, E, F, I, J, M, Ó, P, R, S'),
       stems: list(
-        'Alcañ, Barbeñ, Cañiz, Escob, Fresn, Garroñ, Ibarz, Lastr, Muñ, Olmeñ, Quiñ, Zarz',
+        'Alcañ, Barbeñ, Cañiz, Escarch, Fresn, Garroñ, Ibarz, Lastr, Muñ, Olmeñ, Quiñ, Zarz',
       ),
       endings: list('ález, ón, ero, illa, ales, ado, uelo, ías, ín, ar'),
     },

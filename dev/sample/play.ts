@@ -20,6 +20,8 @@ export interface Shot {
 export interface Spell {
   at: number;
   side: Side;
+  /** The home side's share of the ball, which swings slowly. */
+  possession: number;
   ending?: Shot | 'corner' | 'offside' | 'fouled';
 }
 
@@ -149,9 +151,10 @@ export function playMatch(
     if (at === halfTime) at = secondHalf;
     for (const change of changes) if (change.at === at) substitute(change.side);
     momentum = 0.85 * momentum + random.between(-0.2, 0.2);
-    const side = random.chance(homeShare + momentum + 0.15 * extraPlayers) ? 'home' : 'away';
+    const tilt = homeShare + momentum + 0.15 * extraPlayers;
+    const side = random.chance(tilt) ? 'home' : 'away';
     const ending = attack(side);
-    spells.push({ at, side, ending });
+    spells.push({ at, side, possession: Math.min(0.85, Math.max(0.15, tilt)), ending });
   }
   return { ...times, spells, incidents };
 }

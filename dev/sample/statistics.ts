@@ -2,9 +2,9 @@ import type { MatchEvent, Statistic } from '@fmp/contract/match-facts';
 import type { Pair, Side } from '@fmp/contract/primitives';
 import { isSendingOff, opponentOf, type Shot, type Spell } from './play.ts';
 
-/** In a minute, by the side on top and by the other. */
-const PASSES = { onTop: 7, under: 2 };
-const ACCURATE_PASSES = { onTop: 6.2, under: 1.1 };
+const PASSES_PER_MINUTE = 9;
+/** By each side, so the one with less of the ball is the less accurate. */
+const STRAY_PASSES_PER_MINUTE = 0.85;
 /** A shot worth less than this came from outside the box. */
 const BOX_XG = 0.028;
 
@@ -32,8 +32,11 @@ export function statisticsOf(spells: Spell[], events: MatchEvent[]): Record<Stat
     endings[side].filter((ending) => ending === how).length;
   const shot = (side: Side, how: Shot['outcome']): number =>
     shots[side].filter(({ outcome }) => outcome === how).length;
-  const passes = (side: Side, { onTop, under } = PASSES): number =>
-    Math.round(endings[side].length * onTop + endings[opponentOf(side)].length * under);
+  const homeMinutes = spells.reduce((sum, { possession }) => sum + possession, 0);
+  const minutesOnBall = { home: homeMinutes, away: spells.length - homeMinutes };
+  const passes = (side: Side): number => Math.round(minutesOnBall[side] * PASSES_PER_MINUTE);
+  const accurate = (side: Side): number =>
+    passes(side) - Math.floor(spells.length * STRAY_PASSES_PER_MINUTE);
   const homePossession = percent(passes('home'), passes('home') + passes('away'));
 
   return {
@@ -48,8 +51,8 @@ export function statisticsOf(spells: Spell[], events: MatchEvent[]): Record<Stat
     corners: bySide((side) => ended(side, 'corner')),
     saves: bySide((side) => shot(opponentOf(side), 'saved')),
     passes: bySide(passes),
-    passesAccurate: bySide((side) => passes(side, ACCURATE_PASSES)),
-    passAccuracy: bySide((side) => percent(passes(side, ACCURATE_PASSES), passes(side))),
+    passesAccurate: bySide(accurate),
+    passAccuracy: bySide((side) => percent(accurate(side), passes(side))),
     fouls: bySide((side) => ended(opponentOf(side), 'fouled')),
     offsides: bySide((side) => ended(side, 'offside')),
     yellowCards: countEvents(events, ({ type, detail }) => type === 'card' && detail !== 'red'),
