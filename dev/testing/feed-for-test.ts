@@ -64,6 +64,7 @@ export async function feedForTest(): Promise<TestFeed> {
   return {
     ...backend,
     ...adapter,
+    db: worker.db,
     async follow(...leagues) {
       provider.answers.leagues = () => leagues.map(leagueRow);
       await followLeagues(

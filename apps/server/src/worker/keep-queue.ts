@@ -25,17 +25,26 @@ const CAP_BACKOFF = `
   from graphile_worker.jobs join unnest($1::text[], $2::interval[]) as given (key, period) using (key)
   where run_at > now() + period`;
 
+/** A connection that breaks just as a job is taken leaves it locked by a pool that never got it. */
+const REBOOK_DROPPED = `
+  select graphile_worker.add_job(task_identifier, job_key => key, max_attempts => max_attempts)
+  from graphile_worker.jobs
+  where locked_by = $1 and locked_at < now() - interval '30 seconds'
+    and key is not null and key <> all($2)`;
+
 interface KeeperOptions extends Pick<Services, 'log'> {
   databaseUrl: string;
   jobs: Job[];
   /** The name under which this process locks jobs. */
   poolId: string;
+  /** The names of the jobs that it is running. */
+  running: Set<string>;
   signal: AbortSignal;
 }
 
 async function sweepOn(
   client: pg.Client,
-  { jobs, log, poolId, signal }: KeeperOptions,
+  { jobs, log, poolId, running, signal }: KeeperOptions,
 ): Promise<void> {
   await client.query(KEEPALIVES);
   await client.query(SHOW_PRESENCE, [poolId]);
@@ -51,6 +60,7 @@ async function sweepOn(
       await client.query('select graphile_worker.force_unlock_workers($1)', [dead]);
       log.warn({ pools: dead }, 'freed the jobs of a dead worker');
     }
+    await client.query(REBOOK_DROPPED, [poolId, [...running]]);
     await client.query(CAP_BACKOFF, periods);
     await pause(signal);
   }

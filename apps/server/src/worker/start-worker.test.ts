@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
 import { runSql } from '@fmp/dev/postgres';
 import { throwawayDatabase } from '@fmp/dev/testing/throwaway-database';
+import pg from 'pg';
 import { pino } from 'pino';
 import { beforeEach, expect, inject, onTestFinished, test, vi } from 'vitest';
 import { BATCH_TIMEOUT_MS, connect } from '../db/connection.ts';
@@ -125,4 +126,27 @@ test('carries on after losing every connection', async () => {
   await work(quick);
 
   await expect.poll(() => quick.run.mock.calls.length, { timeout: 50_000 }).toBeGreaterThan(4);
+});
+
+test('books a job again that a living worker locked but never received', async () => {
+  const run = vi
+    .fn()
+    .mockImplementationOnce(() =>
+      runSql(databaseUrl, 'create table pool as select locked_by as id from graphile_worker.jobs'),
+    );
+  await work({ name: 'hourly', everySeconds: 3600, run });
+  const queue = new pg.Client(databaseUrl);
+  await queue.connect();
+  onTestFinished(() => queue.end());
+
+  await until(() => run.mock.settledResults[0]?.type === 'fulfilled');
+  await until(async () => {
+    const locked = await queue.query(`
+      update graphile_worker._private_jobs
+      set locked_by = (select id from pool), locked_at = now() - interval '1 minute'
+      where run_at > now()`);
+    return locked.rowCount === 1;
+  });
+
+  await expect.poll(() => run, { timeout: 50_000 }).toHaveBeenCalledTimes(2);
 });

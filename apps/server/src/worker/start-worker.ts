@@ -34,9 +34,19 @@ function taskOf(job: Job): Task {
 export async function startWorker({ databaseUrl, jobs, log }: WorkerOptions): Promise<Worker> {
   const stopping = new AbortController();
   const events: WorkerEvents = new EventEmitter();
+  const running = new Set<string>();
+  events.on('job:start', ({ job }) => running.add(job.task_identifier));
+  events.on('job:complete', ({ job }) => running.delete(job.task_identifier));
   let keeping: Promise<void> | undefined;
   events.once('pool:create', ({ workerPool }) => {
-    keeping = keepQueue({ databaseUrl, jobs, log, poolId: workerPool.id, signal: stopping.signal });
+    keeping = keepQueue({
+      databaseUrl,
+      jobs,
+      log,
+      running,
+      poolId: workerPool.id,
+      signal: stopping.signal,
+    });
   });
 
   const runner = await run({

@@ -1,6 +1,7 @@
 import { isInPlay } from '@fmp/contract/matches';
 import type { FeedMatch } from '../../ports/feed.ts';
 import type { KeyedMatch } from '../ingest/match-record.ts';
+import { progress } from '../ingest/rules/combine.ts';
 import { idsOfKeys } from '../ingest/store/keys.ts';
 import { accountOf, loadMatches } from '../ingest/store/match-rows.ts';
 import { saveMatches } from '../ingest/store/save-matches.ts';
@@ -32,11 +33,6 @@ function unlessStuck(reading: FeedMatch, now: number): FeedMatch {
   if (halted && elapsed >= LONGEST_MATCH)
     return { ...reading, ...AWAITING_RESULT, status: 'postponed' };
   return elapsed >= LONGEST_DELAYED_MATCH ? { ...reading, ...AWAITING_RESULT } : reading;
-}
-
-function progress({ status, minute = 0, added = 0 }: KeyedMatch): number {
-  const stages: Record<string, number> = { live: minute + added / 100, ht: 45.9, ft: 999 };
-  return stages[status ?? ''] ?? -1;
 }
 
 function goesBack(reading: KeyedMatch, stored: KeyedMatch): boolean {
@@ -94,7 +90,8 @@ export async function readMatches(
     );
 
     const recent = believed.filter(
-      ({ kickoffAt }) => Math.abs(now - kickoffAt.getTime()) < LONGEST_DELAYED_MATCH,
+      ({ status, kickoffAt }) =>
+        status && Math.abs(now - kickoffAt.getTime()) < LONGEST_DELAYED_MATCH,
     );
     await writeSyncs(
       tx,
