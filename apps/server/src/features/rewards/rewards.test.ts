@@ -8,7 +8,7 @@ import { rewardJobs } from './jobs.ts';
 
 const api = await backendForFile();
 const { HappyHour } = api.db.orm.public;
-beforeEach(async () => void (await HappyHour.where((row) => row.id.gt(0)).deleteAndCount()));
+beforeEach(() => HappyHour.where((row) => row.id.gt(0)).deleteAndCount());
 
 const viewer = (options) => api.signIn({ credits: 0, ...options });
 const confirm = (query) => sendCallback(api, query);
