@@ -1,4 +1,5 @@
 import { apiFootball } from '@fmp/server/adapters/api-football/feed';
+import { API_FOOTBALL_SETTINGS } from '@fmp/server/adapters/api-football/settings';
 import { BATCH_TIMEOUT_MS, connect } from '@fmp/server/db/connection';
 import { DatabaseUrl, port, readEnvironment } from '@fmp/server/environment';
 import { runEntry } from '@fmp/server/explained-error';
@@ -20,7 +21,7 @@ import { servingConfig, webConfig } from './web-config.ts';
 await runEntry(async () => {
   const settings = readEnvironment({
     DATABASE_URL: v.optional(DatabaseUrl),
-    API_FOOTBALL_KEY: v.optional(v.string()),
+    ...API_FOOTBALL_SETTINGS,
     PORT: port(3000),
     APP_PORT: port(5173),
   });
@@ -46,8 +47,15 @@ await runEntry(async () => {
 
   const batch = await connect(databaseUrl, BATCH_TIMEOUT_MS);
   const jobServices = { ...backend.services, ...batch };
-  if (!key) await loadSampleWorld(jobServices);
-  const jobs = allJobs(jobServices, key ? apiFootball({ key, log }) : sampleFeed(clock));
+  if (key) console.log('Using the real feed. Choose leagues with "npm run operator -- feed".');
+  else {
+    console.log('Loading the sample leagues...');
+    await loadSampleWorld(jobServices);
+  }
+  const jobs = allJobs(
+    jobServices,
+    key ? apiFootball({ key, url: settings.API_FOOTBALL_URL, log }) : sampleFeed(clock),
+  );
   const worker = await startWorker({ databaseUrl, jobs, log });
 
   onShutdown(async () => {
