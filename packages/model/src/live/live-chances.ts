@@ -1,7 +1,7 @@
 import type { ResultChances } from '@fmp/contract/estimates';
 import type { Pair } from '@fmp/contract/primitives';
 import { poisson, scoreDistribution } from '../scores/distribution.ts';
-import { resultChances, resultIndex } from '../scores/grid.ts';
+import { resultChances, resultIndex, zeros } from '../scores/grid.ts';
 import { LIVE_CONSTANTS, type LiveConstants } from './constants.ts';
 
 export interface LiveState {
@@ -46,22 +46,24 @@ function playOut(
   const { ahead, behind } = constants;
   const urge = [ahead, 1, behind] as const;
   const pace = (homeRate + awayRate) * Math.max(...urge);
-  const arrivals = poisson(pace);
   const chances: ResultChances = [0, 0, 0];
-  let margins = [1];
-  arrivals.forEach((weight, step) => {
-    const next = Array<number>(margins.length + 2).fill(0);
-    margins.forEach((chance, index) => {
-      const margin = lead + index - step;
+  let margins = zeros(1).fill(1);
+  let lowest = lead;
+  for (const weight of poisson(pace)) {
+    const next = zeros(margins.length + 2);
+    for (let index = 0; index < margins.length; index++) {
+      const chance = margins[index] ?? 0;
+      const margin = lowest + index;
       chances[resultIndex(margin, 0)] += weight * chance;
       const up = (chance * homeRate * urge[resultIndex(margin, 0)]) / pace;
       const down = (chance * awayRate * urge[resultIndex(0, margin)]) / pace;
       next[index] = (next[index] ?? 0) + down;
       next[index + 1] = (next[index + 1] ?? 0) + chance - up - down;
       next[index + 2] = up;
-    });
+    }
     margins = next;
-  });
+    lowest--;
+  }
   return chances;
 }
 

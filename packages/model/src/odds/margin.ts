@@ -1,4 +1,5 @@
 import { completeOdds, type Odds } from '@fmp/contract/odds';
+import { zeros } from '../scores/grid.ts';
 
 /** Leaves out a set of prices that cannot have been real, such as one with a misplaced point. */
 export function believable({ result, total }: Odds): Odds | undefined {
@@ -14,24 +15,27 @@ export function proportionalChances<Prices extends number[]>(prices: Prices): Pr
   return prices.map((price) => 1 / price / sum) as Prices;
 }
 
-const NEWTON_STEPS = 3;
+const NEWTON_STEPS = 2;
 
 /**
  * Raises the inverses to the power at which they add up to 1. That takes more of the margin from
  * long shots, where bookmakers put more of it, so the ratings learn from these.
  */
 export function powerChances<Prices extends number[]>(prices: Prices): Prices {
-  const logs = prices.map(Math.log);
-  let power = 1;
-  for (let step = 0; step < NEWTON_STEPS; step++) {
+  const logs = zeros(prices.length);
+  const chances = zeros(prices.length);
+  for (let index = 0; index < prices.length; index++) logs[index] = Math.log(prices[index] ?? 1);
+  for (let step = 0, power = 1; step <= NEWTON_STEPS; step++) {
     let sum = 0;
     let slope = 0;
-    for (const log of logs) {
-      const chance = Math.exp(-power * log);
+    for (let index = 0; index < logs.length; index++) {
+      const log = logs[index] ?? 0;
+      const chance = (chances[index] = Math.exp(-power * log));
       sum += chance;
       slope += chance * log;
     }
-    power += (sum - 1) / slope;
+    power += (sum * Math.log(sum)) / slope;
+    for (let index = 0; index < logs.length; index++) chances[index] = (chances[index] ?? 0) / sum;
   }
-  return proportionalChances(logs.map((log) => Math.exp(power * log)) as Prices);
+  return chances as Prices;
 }

@@ -4,76 +4,75 @@
  */
 export const RATING_CONSTANTS = {
   // A team's strength and tempo: the variance that each gains in a day and over a break.
-  strengthDrift: 1.17e-5,
-  strengthBreak: 0.00241,
-  tempoDrift: 3.35e-6,
+  strengthDrift: 1.15e-5,
+  strengthBreak: 0.0026,
+  tempoDrift: 3.69e-6,
   tempoKeptOverBreak: 0.798,
   /** Matches between strong sides have more goals. */
-  tempoPerStrength: 0.0861,
+  tempoPerStrength: 0.0871,
 
   // Form, of teams and of a league's goal level: its variance, and the days in which it fades by e.
-  strengthForm: 0.00505,
-  strengthFormDays: 89.9,
-  tempoForm: 0.0025,
-  tempoFormDays: 263,
-  levelForm: 0.000523,
-  levelFormDays: 29.4,
+  strengthForm: 0.00494,
+  strengthFormDays: 81.3,
+  tempoForm: 0.00247,
+  tempoFormDays: 252,
+  levelForm: 0.000537,
+  levelFormDays: 28.3,
 
   // A league: the variance that its goal level and home edge gain in a day.
-  levelDrift: 9.85e-7,
-  homeEdgeDrift: 1.36e-6,
+  levelDrift: 9.14e-7,
+  homeEdgeDrift: 1.35e-6,
 
   // A team seen for the first time: with its league, or joining one that is already known.
-  founderVariance: 0.0289,
+  founderVariance: 0.0283,
   newcomerVariance: 0.0122,
   newTempoVariance: 0.00418,
   /** How far below a league's average its newcomers start, until the league has learned its own. */
-  newcomerGap: 0.0608,
-  newcomerGapVariance: 0.00179,
+  newcomerGap: 0.0632,
+  newcomerGapVariance: 0.00156,
 
   // Promotion and relegation.
-  keptOnMove: 0.789,
-  reversedOnBlindMove: 0.5,
+  keptOnMove: 0.805,
+  reversedOnBlindMove: 0.552,
 
   // What a match says, beside each goal's weight of 1.
-  winWeight: 0.238,
-  firstHalfWeight: 0.208,
-  chancesLeadWeight: 1.77,
-  chancesPaceWeight: 0.736,
+  winWeight: 0.243,
+  firstHalfWeight: 0.21,
+  chancesLeadWeight: 1.82,
+  chancesPaceWeight: 0.733,
   /** How many times more a match tells when its chances were counted. */
-  chancesLeadInformation: 1.96,
-  chancesPaceInformation: 1.59,
+  chancesLeadInformation: 1.95,
+  chancesPaceInformation: 1.6,
   /** Shots on target, beside the weight of 1 that all shots have. */
-  onTargetWeight: 0.203,
+  onTargetWeight: 0.193,
   /** A side expected to score 1% more is expected to shoot this much more. */
-  shotElasticity: 0.5,
+  shotElasticity: 0.475,
   /** How fast a side's habit of shooting more or less than its strength implies is learned. */
-  shootingHabitGain: 0.00928,
-  redCardLead: 0.0731,
-  redCardNoise: 1.12,
+  shootingHabitGain: 0.0115,
+  redCardLead: 0.0784,
+  redCardNoise: 1.13,
 
   // The variance of what odds say, and the weight of a performance that they had not yet seen.
-  oddsLeadVariance: 0.00304,
-  oddsPaceVariance: 0.00191,
-  oddsPaceVarianceWithoutTotal: 0.0132,
+  oddsLeadVariance: 0.003,
+  oddsPaceVariance: 0.00199,
+  oddsPaceVarianceWithoutTotal: 0.0141,
   /** How far the price of the draw corrects the total that over and under give. */
-  drawPriceWeight: 0.154,
-  newsToStrength: 0.00343,
-  newsToForm: 0.0029,
-  newsToTempo: 0.00319,
+  drawPriceWeight: 0.141,
+  newsToStrength: 0.0035,
+  newsToForm: 0.00285,
+  newsToTempo: 0.00315,
 
   // The last rounds of a season.
-  nothingAtStake: 0.211,
-  nothingAtStakeRounds: 6,
+  nothingAtStake: 0.21,
+  nothingAtStakeRounds: 5.99,
   /** Squared points per round left, within which a place in the table is still in reach. */
-  reach: 8.34,
-  placeWeight: 0.778,
-  finalRoundTempo: 0.0626,
-  finalRoundTempoRounds: 1.9,
+  reach: 8.3,
+  placeWeight: 0.786,
+  finalRoundTempo: 0.0631,
+  finalRoundTempoRounds: 1.91,
 
-  // Expected goals, which are fitted apart on the matches that have them.
-  xgWeight: 1,
-  xgElasticity: 0.85,
+  /** Beside the shots' weight of 1. It is fitted apart, on the matches that have xG. */
+  xgWeight: 0.91,
 
   // Set and not fitted, since league matches alone say little about them.
   leagueVariance: 0.05,

@@ -25,6 +25,8 @@ export interface Evidence {
   extraChances: number;
 }
 
+const MATCHES_FOR_USUAL = 5;
+
 /** Each side's chances beyond those that go with these goal rates, turned into goals. */
 function chanceSurprise(
   { competition, preMatch }: Meeting,
@@ -42,8 +44,8 @@ function chanceSurprise(
     const counted = result[kind];
     const usual = competition.chances[kind];
     // Sources write 0 and 0 for a match that nobody counted.
-    if (!counted || counted[0] + counted[1] === 0 || usual.matches === 0) continue;
-    const elasticity = kind === 'xg' ? constants.xgElasticity : constants.shotElasticity;
+    if (!counted || counted[0] + counted[1] === 0 || usual.matches < MATCHES_FOR_USUAL) continue;
+    const elasticity = kind === 'xg' ? 1 : constants.shotElasticity;
     const scale = (2 * weights[kind]) / (usual.home + usual.away);
     home += scale * (counted[0] * usual.matches - usual.home * (1 + elasticity * homeAboveUsual));
     away += scale * (counted[1] * usual.matches - usual.away * (1 + elasticity * awayAboveUsual));

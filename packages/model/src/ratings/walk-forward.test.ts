@@ -71,7 +71,8 @@ test('resuming from JSON with its keys reordered ends exactly as a clean replay 
 });
 
 test('neither the ids nor the order within a date matter', () => {
-  const renamed = (id) => `x${id.split('').reverse().join('')}`;
+  const awkward = { top0: 'constructor', low1: '__proto__', top5: '7', cup: 'toString' };
+  const renamed = (id) => awkward[id] ?? `x${id.split('').reverse().join('')}`;
   const shuffles = fc.shuffledSubarray([...history.keys()], { minLength: history.length });
   fc.assert(
     fc.property(shuffles, (order) => {

@@ -10,9 +10,9 @@ export type ScoreDistribution = Grid;
 export const RATE_RANGE = { min: 0.05, max: 8 };
 
 /** Dixon and Coles's rho: 0-0 and 1-1 are a little more common than independence would have it. */
-export const LOW_SCORE_DEPENDENCE = -0.0757;
+export const LOW_SCORE_DEPENDENCE = -0.0746;
 
-const NEGLIGIBLE_TAIL = 1e-7;
+const NEGLIGIBLE_TAIL = 1e-5;
 
 export function boundedRate(rate: number): number {
   return Math.min(RATE_RANGE.max, Math.max(RATE_RANGE.min, rate));

@@ -1,7 +1,7 @@
 import type { ResultChances } from '@fmp/contract/estimates';
 
-/** No grid is larger than this: at the highest goal rate, less than 1e-9 lies beyond it. */
-export const GRID_LIMIT = 32;
+/** No grid is larger than this: at the highest goal rate, a negligible tail lies beyond it. */
+export const GRID_LIMIT = 24;
 
 /** The joint chances of two counts, row by row. */
 export interface Grid {

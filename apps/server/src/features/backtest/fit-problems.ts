@@ -14,8 +14,7 @@ type PreMatchConstants = RatingConstants & { lowScoreDependence: number };
 type Name = keyof PreMatchConstants;
 
 const IN_USE: PreMatchConstants = { ...RATING_CONSTANTS, lowScoreDependence: LOW_SCORE_DEPENDENCE };
-const OF_XG: Name[] = ['xgWeight', 'xgElasticity'];
-const NOT_FITTED: Name[] = ['leagueVariance', 'leagueDrift'];
+const HELD: Name[] = ['xgWeight', 'leagueVariance', 'leagueDrift'];
 
 /** A match's own odds say nearly what its result does, with far less luck, so they weigh most. */
 const ODDS_IN_TARGET = 0.85;
@@ -85,14 +84,13 @@ export function ratingsProblem(history: FinishedMatch[]): Problem<PreMatchConsta
     history.map(withoutOdds).map(short),
     history.map(resultOddsOnly).map((match) => apart(match, match.league)),
   ];
-  const fixed = [...OF_XG, ...NOT_FITTED];
-  const free = (Object.keys(IN_USE) as Name[]).filter((name) => !fixed.includes(name));
+  const free = (Object.keys(IN_USE) as Name[]).filter((name) => !HELD.includes(name));
   return preMatchProblem(histories, free, '');
 }
 
 export function xgProblem(history: FinishedMatch[]): Problem<PreMatchConstants> | undefined {
   const first = history.find(({ result }) => result?.xg);
-  return first && preMatchProblem([history, history.map(withoutOdds)], OF_XG, first.date);
+  return first && preMatchProblem([history, history.map(withoutOdds)], ['xgWeight'], first.date);
 }
 
 export function inPlayProblem(history: FinishedMatch[]): Problem<LiveConstants> {

@@ -49,9 +49,9 @@ export async function readHistory(
       odds,
     };
     history.push({
-      league: `l_${record.league.key}`,
-      home: `t_${record.home.key}`,
-      away: `t_${record.away.key}`,
+      league: record.league.key,
+      home: record.home.key,
+      away: record.away.key,
       date: record.date,
       neutral: record.neutral ?? false,
       result: forfeits.has(record) ? undefined : result,
