@@ -56,6 +56,22 @@ test('at the limit, finished matches or a chosen one make room', async ({ app, p
   await expect.poll(() => trackedIds(backend)).toEqual(new Set(ids.slice(2)));
 });
 
+test('a paid user with ten is asked to replace one, and offered no upgrade', async ({
+  app,
+  page,
+  backend,
+}) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await store(backend, ...Array(11).fill(LIVE));
+  await app.signIn('premium');
+  await track(app, ...Array.from({ length: 11 }, (_, index) => index + 1));
+
+  await expect(
+    app.text('You can track 10 matches at a time. Choose one to replace.'),
+  ).toBeVisible();
+  await expect(app.button('See plans')).toBeHidden();
+});
+
 test('Tracked shows half-time and full-time scores, and undoes a removal that fails', async ({
   app,
   page,

@@ -13,8 +13,8 @@ export async function readTrackedIds(q: Queries, userId: string): Promise<string
   return rows.map(({ matchId }) => matchId);
 }
 
-/** Untracks the oldest matches beyond the plan's limit, and gives the rest. Call it in `changeUser`. */
-export async function trimTracked({ tx, user }: LockedUser, plan: PlanId): Promise<string[]> {
+/** Untracks the oldest matches beyond the plan's limit, and gives the rest. */
+async function trimTracked({ tx, user }: LockedUser, plan: PlanId): Promise<string[]> {
   const kept = await readTrackedIds(tx, user.id);
   const surplus = kept.splice(PLANS[plan].trackedMatches);
   if (surplus.length > 0) {
@@ -35,7 +35,7 @@ export async function track(locked: LockedUser, matchId: string): Promise<void> 
   await tx.orm.public.TrackedMatch.create({ userId: user.id, matchId, addedAt: now });
 }
 
-/** For a plan that may have run out since the user's matches were last trimmed. */
+/** Call it in `changeUser` whenever the plan may have changed or run out. */
 export async function trimToCurrentPlan(locked: LockedUser): Promise<void> {
   const plan = await readPlan(locked.tx, locked.user.id, locked.now);
   await trimTracked(locked, plan.id);

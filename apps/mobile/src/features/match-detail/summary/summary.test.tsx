@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../../../test/render';
+import { lightTheme } from '../../../ui/theme';
+import { ChancesCard } from './ChancesCard';
 import { coveredSpells, gapsBetween } from './coverage';
 import { PressureCard } from './PressureCard';
 import { Timeline } from './Timeline';
@@ -13,6 +15,31 @@ const spokenRows = () =>
     .getAllByLabelText(/^Minute/)
     .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
+/** How many shapes Skia paints in each of these colours. */
+async function painted(...tones) {
+  const chart = screen.getByRole('img');
+  await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  return tones.map(
+    (tone) =>
+      chart.queryAll(({ props }) => props.path && props.color === lightTheme.colors[tone]).length,
+  );
+}
+
+test('the story of the chances is drawn and spoken with its turning points', async () => {
+  const kickOff = [0.5, 0.3, 0.2];
+  const path = [
+    { minute: 0, chances: kickOff },
+    { minute: 30, chances: [0.2, 0.3, 0.5], cause: { type: 'redCard', side: 'home' } },
+    { minute: 90, chances: [0, 1, 0] },
+  ];
+  await renderInApp(<ChancesCard match={sides} chances={{ kickOff, now: null, path }} />);
+
+  expect(await painted('home', 'draw', 'away', 'loss')).toEqual([1, 1, 1, 1]);
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Beşiktaş 50%, Draw 30%, Göztepe 20% at kick-off. Minute 30, Red card: Beşiktaş 20%, Draw 30%, Göztepe 50%',
+  );
+});
+
 describe('Pressure', () => {
   const pressure = [...minutes(1, 19, 0.4), ...minutes(23, 23, 0), ...minutes(27, 56, -0.2)];
 
@@ -22,6 +49,15 @@ describe('Pressure', () => {
 
     expect(screen.getByText('Covers minutes 1–19, 23 and 27–56')).toBeOnTheScreen();
     expect(screen.getByRole('img')).toHaveAccessibleName(/Beşiktaş 38%, Göztepe 60%$/);
+  });
+
+  test('draws a bar for each minute, a shade for each gap and a mark for each goal', async () => {
+    const match = { ...sides, status: 'live', score: {} };
+    const events = [event({ minute: 12, side: 'home', type: 'goal' })];
+    await renderInApp(<PressureCard detail={{ match, pressure, events }} />);
+
+    const [bars, goals, shadesAndAxis] = await painted('home', 'text', 'hairline');
+    expect([bars, goals, shadesAndAxis - 1]).toEqual([19, 1, 2]);
   });
 
   test('has a gap for each run of minutes played without a reading', () => {
