@@ -61,12 +61,12 @@ test.each([
   [
     'fr',
     record(0, 1, 2, 0, 3),
-    'Gölbaşı compte un nul et 2 défaites sur ses 3 derniers matchs, pour aucun but marqué et 3 encaissés.',
+    'Gölbaşı compte 1 nul et 2 défaites sur ses 3 derniers matchs, pour aucun but marqué et 3 encaissés.',
   ],
   [
     'pt',
     record(1, 3, 1, 2, 1),
-    'Gölbaşı soma uma vitória, 3 empates e uma derrota nos últimos 5 jogos, com 2 gols marcados e um sofrido.',
+    'Gölbaşı soma 1 vitória, 3 empates e 1 derrota nos últimos 5 jogos, com 2 gols marcados e 1 sofrido.',
   ],
 ])('numbers and nouns agree in %s', (locale, note, sentence) => {
   expect(say(note, locale)).toBe(sentence);
@@ -75,8 +75,8 @@ test.each([
 test('wins and goals scored are green, draws orange, and defeats and goals conceded red', () => {
   expect(phrasesOf(record(3, 1, 1, 9, 4)).filter(({ tone }) => tone)).toEqual([
     { text: '3 wins', tone: 'win' },
-    { text: 'one draw', tone: 'drawn' },
-    { text: 'one defeat', tone: 'loss' },
+    { text: '1 draw', tone: 'drawn' },
+    { text: '1 defeat', tone: 'loss' },
     { text: '9 goals scored', tone: 'win' },
     { text: '4 conceded', tone: 'loss' },
   ]);

@@ -37,7 +37,8 @@ export function LeagueList(): ReactElement {
   const { compare } = useFormat();
   const starred = useStarredLeagues();
   const query = useApiQuery(listLeagues, {});
-  const [search, setSearch] = useState('');
+  // The top section keeps the stars it had when the list appeared, so no row moves under a finger.
+  const [{ search, pinned }, setView] = useState({ search: '', pinned: starred });
 
   const sorted = useMemo(
     () =>
@@ -56,15 +57,19 @@ export function LeagueList(): ReactElement {
     const found = sorted
       .filter(({ league, country }) => isWanted(`${league.name} ${country}`))
       .map(({ league }) => league);
-    const favourites = search ? [] : found.filter(({ id }) => starred.includes(id));
+    const favourites = search ? [] : found.filter(({ id }) => pinned.includes(id));
     return [...itemsOf('starred', favourites), ...itemsOf('all', found)];
-  }, [sorted, search, starred]);
+  }, [sorted, search, pinned]);
   const emptiness = search ? 'search' : 'list';
 
   return (
     <>
       <View style={layout.toolbar}>
-        <SearchField label={t('search')} value={search} onChange={setSearch} />
+        <SearchField
+          label={t('search')}
+          value={search}
+          onChange={(typed) => setView({ search: typed, pinned: starred })}
+        />
       </View>
       <QueryList
         key={search}
@@ -78,7 +83,7 @@ export function LeagueList(): ReactElement {
           ) : (
             <Card
               title={t(section)}
-              aside={starred.length === 0 ? t('starHint') : undefined}
+              aside={pinned.length === 0 ? t('starHint') : undefined}
               style={styles.heading}
             />
           )

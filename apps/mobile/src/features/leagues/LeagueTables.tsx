@@ -19,14 +19,13 @@ import { useSeasonName } from './use-season-name';
 const MODES = ['points', 'form'] as const;
 type Mode = (typeof MODES)[number];
 
-/** A narrower screen has no room for wins, draws and defeats beside a club's name. */
+/** A narrower screen gives up wins, draws and defeats, or crests, to keep names whole. */
 const FULL_TABLE_WIDTH = 385;
 
-function useTableColumns(mode: Mode): Column<TableRow>[] {
+function useTableColumns(mode: Mode, isNarrow: boolean): Column<TableRow>[] {
   const { t } = useTranslation('leagues');
   const format = useFormat();
   const { headingOf, columnOf } = useColumns();
-  const { width, fontScale } = useWindowDimensions();
 
   if (mode === 'form') {
     return [
@@ -43,7 +42,7 @@ function useTableColumns(mode: Mode): Column<TableRow>[] {
       },
     ];
   }
-  const results = width / fontScale < FULL_TABLE_WIDTH ? [] : (['won', 'drawn', 'lost'] as const);
+  const results = isNarrow ? [] : (['won', 'drawn', 'lost'] as const);
   return [
     columnOf('played'),
     ...results.map((result) => columnOf(result)),
@@ -63,7 +62,10 @@ interface Props {
 export function LeagueTables({ standings, caption, clubs }: Props): ReactElement {
   const { t } = useTranslation('leagues');
   const [mode, setMode] = useState<Mode>('points');
-  const columns = useTableColumns(mode);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_TABLE_WIDTH;
+  const showsCrests = !isNarrow || mode === 'points';
+  const columns = useTableColumns(mode, isNarrow);
   const season = useSeasonName(standings.season);
 
   if (standings.tables.length === 0) {
@@ -100,7 +102,7 @@ export function LeagueTables({ standings, caption, clubs }: Props): ReactElement
           columns={columns}
           subject={({ rank, team }) => ({
             number: rank,
-            badge: <Crest name={team.name} size={22} />,
+            badge: showsCrests && <Crest name={team.name} size={22} />,
             name: team.name,
             highlight: SIDES.find((side) => clubs?.[side].id === team.id),
           })}
@@ -111,7 +113,7 @@ export function LeagueTables({ standings, caption, clubs }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: 4 },
   modes: { minWidth: 164 },
   form: { flexDirection: 'row', alignSelf: 'stretch', gap: 3 },
 });

@@ -5,11 +5,11 @@ import type { Column } from './FigureTable';
 type Figure = keyof Catalogue['leagues']['short'];
 
 const WIDTHS: Record<Figure, number> = {
-  played: 25,
-  won: 25,
-  drawn: 25,
-  lost: 25,
-  difference: 34,
+  played: 23,
+  won: 23,
+  drawn: 23,
+  lost: 23,
+  difference: 32,
   points: 30,
   form: 112,
   appearances: 38,

@@ -12,6 +12,7 @@ const [lastSeason, today, final, debut] = await storeMatches(api.services, [
   { home: 'Harbour', away: 'Hill', kickoffAt: '2027-01-09T12:00Z', ft: [7, 0] },
   { home: 'Harbour', away: 'Hill', kickoffAt: '2027-05-01T15:00Z', league: 'Cup', neutral: true },
   { home: 'New', away: 'Newer', kickoffAt: '2027-01-10T15:00Z', league: 'Unheard of' },
+  { home: 'Hill', away: 'Vale', kickoffAt: '2026-09-05T15:00Z', ft: [0, 0] },
   { home: 'Harbour', away: 'Vale', kickoffAt: '2026-10-03T15:00Z', ft: [2, 0] },
   {
     home: 'Vale',
@@ -26,9 +27,9 @@ const [lastSeason, today, final, debut] = await storeMatches(api.services, [
   { home: 'Vale', away: 'Harbour', kickoffAt: '2026-12-02T19:00Z', ft: [1, 3], league: 'Cup' },
 ]);
 
-const move = (date) => ({
+const move = ([player, date]) => ({
   date,
-  player: 'A. Mover',
+  player,
   direction: 'in',
   otherClub: null,
   kind: 'free',
@@ -40,7 +41,12 @@ const harbour = {
   ratings: [
     { name: 'A. Keeper', position: null, rating: 7.1, appearances: 3, goals: 0, assists: 0 },
   ],
-  transfers: ['2026-08-01', '2026-01-20', '2025-07-01'].map(move),
+  transfers: [
+    ['A. Twice', '2026-08-01'],
+    ['A. Twice', '2026-07-31'],
+    ['B. Winter', '2026-01-20'],
+    ['C. Old', '2025-07-01'],
+  ].map(move),
 };
 const absence = { side: 'away', player: 'B. Sore', doubtful: true, reason: 'knee' };
 await api.db.orm.public.ClubFacts.create({ teamId: idOf('t', 'Harbour'), ...harbour });
@@ -103,6 +109,15 @@ test('a year on, a match is old even if its league has had no newer season', asy
 
 test("a match on neutral ground does not get the home side's stadium", async () => {
   expect(await read(final)).toMatchObject({ neutral: true, stadium: null });
+});
+
+test("of a competition's groups, only the two clubs' own are shown", async () => {
+  const { rows } = (await read(today)).standings.tables[0];
+  const tables = rows.map((row) => ({ group: `With ${row.team.name}`, rows: [row] }));
+  await api.db.orm.public.LeagueFacts.create({ leagueId: idOf('l', 'Cup'), season: 2026, tables });
+
+  const { standings } = await read(final);
+  expect(standings.tables.map(({ group }) => group)).toEqual(['With Harbour', 'With Hill']);
 });
 
 test('a match of which nothing is known has empty views, and no zero for a missing figure', async () => {

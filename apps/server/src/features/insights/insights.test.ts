@@ -17,7 +17,10 @@ async function notesAfter(earlier, match = {}) {
   const [id, ...earlierIds] = await storeMatches(
     api.services,
     [{ away: 'Them', ...match }, ...earlier].map(
-      ({ home = 'Us', away = home === 'Us' ? 'Others' : 'Us', events: _, ...rest }, weeks) => ({
+      (
+        { home = 'Us', away = home === 'Us' ? 'Others' : 'Us', events: _events, ...rest },
+        weeks,
+      ) => ({
         home: `${home} ${story}`,
         away: `${away} ${story}`,
         kickoffAt: weeksBefore(weeks),

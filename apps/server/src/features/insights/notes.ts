@@ -9,6 +9,8 @@ import { type Sample, TRAIT_RULES, trendsIn } from './trends.ts';
 
 /** A note stands out if an ordinary club would do as much at most this often. */
 const UNUSUAL = 0.1;
+/** Goal minutes are worth a mention even when they only lean one way. */
+const A_TENDENCY = 0.33;
 const MOST_STANDOUTS = 8;
 const RECORD_LENGTH = 5;
 
@@ -77,13 +79,12 @@ export function notesFrom(history: History): Pick<Insights, 'standouts' | 'backg
     .filter(({ chance }) => chance <= UNUSUAL)
     .slice(0, MOST_STANDOUTS)
     .map(({ note }) => note);
-  const ordinary = findings.slice(standouts.length).map(({ note }) => note);
+  const tendencies = findings
+    .slice(standouts.length)
+    .filter(({ note, chance }) => note.kind === 'timing' && chance <= A_TENDENCY)
+    .map(({ note }) => note);
   return {
     standouts,
-    background: [
-      ...recordsOf(samples, standouts),
-      ...lastMeetingOf(history),
-      ...ordinary.filter(({ kind }) => kind === 'timing'),
-    ],
+    background: [...recordsOf(samples, standouts), ...lastMeetingOf(history), ...tendencies],
   };
 }

@@ -55,7 +55,7 @@ export function timingsOf(side: Side, matches: Played[], timed: TimedGoal[]): Fi
         count += inPeriod;
         total += match[goals];
       }
-      if (total < FEWEST_GOALS || count <= total * USUAL_SHARE[period]) return [];
+      if (total < FEWEST_GOALS) return [];
       const chances = Array.from({ length: total }, () => USUAL_SHARE[period]);
       return [
         {

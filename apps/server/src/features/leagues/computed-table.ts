@@ -16,34 +16,39 @@ interface Club {
   results: Goals[];
 }
 
-/** In a league most clubs play about as often as the busiest. In a knockout most go out early. */
-function isLeague(clubs: Club[]): boolean {
-  const most = Math.max(0, ...clubs.map(({ fixtures }) => fixtures));
-  const regulars = clubs.filter(({ fixtures }) => most - fixtures <= Math.max(1, most / 4));
-  return clubs.length <= MOST_CLUBS && regulars.length > clubs.length / 2;
-}
-
-/**
- * Ranks by points, goal difference and goals scored, from a season's fixtures given newest first.
- * A knockout has no rows.
- */
-export function computeTable(teams: Team[], fixtures: Fixture[]): TableRow[] {
+/** These clubs' seasons, counting only their matches against one another. */
+function clubsAmong(teams: Team[], fixtures: Fixture[]): Club[] {
   const byId = new Map<string, Club>(
     teams.map((team) => [team.id, { team, fixtures: 0, results: [] }]),
   );
   for (const fixture of fixtures) {
+    const home = byId.get(fixture.homeTeamId);
+    const away = byId.get(fixture.awayTeamId);
+    if (!home || !away) continue;
     for (const side of SIDES) {
-      const club = byId.get(fixture[`${side}TeamId`]);
-      if (!club) continue;
+      const club = { home, away }[side];
       const goals = goalsOf(fixture, side);
       club.fixtures++;
       if (goals && fixture.status === 'ft') club.results.push(goals);
     }
   }
-  const clubs = [...byId.values()];
-  if (!isLeague(clubs)) return [];
+  return [...byId.values()];
+}
 
-  return clubs
+/**
+ * In a league most clubs play about as often as the busiest, where a knockout has no such members.
+ * A club with very few matches is a guest from another division, there for a play-off.
+ */
+function membersOf(clubs: Club[]): Team[] {
+  const most = Math.max(0, ...clubs.map(({ fixtures }) => fixtures));
+  const regulars = clubs.filter(({ fixtures }) => most - fixtures <= Math.max(1, most / 4));
+  if (clubs.length > MOST_CLUBS || regulars.length <= clubs.length / 2) return [];
+  return clubs.filter(({ fixtures }) => fixtures > most / 5).map(({ team }) => team);
+}
+
+/** Ranks by points, goal difference and goals scored, from a season's fixtures given newest first. */
+export function computeTable(teams: Team[], fixtures: Fixture[]): TableRow[] {
+  return clubsAmong(membersOf(clubsAmong(teams, fixtures)), fixtures)
     .map(({ team, results }) => {
       const totals = tally(results);
       const form = results

@@ -93,6 +93,15 @@ describe('a table from results', () => {
     expect(scorers).toEqual([]);
   });
 
+  test("leaves out a play-off against another division's club", async () => {
+    const season = Array.from({ length: 6 }, () => ['A', 'B', [1, 0]]);
+    const { standings } = await read(
+      await storeLeague('Play-off', [...season, ['B', 'Guest', [2, 0]]]),
+    );
+
+    expect(standings.tables.map(lines)).toEqual([['1 A 18', '2 B 0']]);
+  });
+
   test('is not made of a knockout', async () => {
     const ties = ['AB', 'CD', 'EF', 'GH', 'AC', 'EG', 'AE'].map(([home, away]) => [
       home,
