@@ -28,7 +28,7 @@ export function FilterScreen({ navigation }: ScreenProps<'Filter'>): ReactElemen
       {ranking ? (
         <>
           <QuestionPickers question={question} onChange={setQuestion} />
-          <RankingList query={ranking} />
+          <RankingList question={question} query={ranking} />
         </>
       ) : (
         <Page>

@@ -17,6 +17,8 @@ export function QuestionPickers({ question, onChange }: Props): ReactElement {
   const words = useMarketWords();
   const { market, line, outcome } = question;
   const lines = MARKETS[market].lines.filter((value) => value !== null);
+  const isHandicap = lines.some((value) => value < 0);
+  const whose = isHandicap ? `${words.outcome('home')} ` : '';
 
   return (
     <View style={[layout.toolbar, layout.wrap]}>
@@ -29,8 +31,8 @@ export function QuestionPickers({ question, onChange }: Props): ReactElement {
       />
       {line !== null && (
         <Picker
-          title={t(lines.some((value) => value < 0) ? 'homeHandicap' : 'line')}
-          options={lines.map((value) => ({ value, label: words.line(market, value) }))}
+          title={t('line')}
+          options={lines.map((value) => ({ value, label: whose + words.line(market, value) }))}
           value={line}
           onChange={(next) => onChange(withLine(question, next))}
         />

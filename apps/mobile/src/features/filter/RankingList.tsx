@@ -5,20 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { EmptyState } from '../../ui/EmptyState';
-import { Icon } from '../../ui/Icon';
-import { layout } from '../../ui/layout';
 import { QueryList } from '../../ui/QueryList';
 import type { Query } from '../../ui/QueryStatus';
-import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { useNow } from '../../ui/use-now';
+import type { Question } from './question';
 import { RankedRow } from './RankedRow';
+import { SwitchRow } from './SwitchRow';
 
 function isAhead({ status, timeUnknown, kickoffAt }: Match, now: number): boolean {
   return status === 'scheduled' && (timeUnknown || Date.parse(kickoffAt) > now);
 }
 
-export function RankingList({ query }: { query: Query<Ranking> }): ReactElement {
+interface Props {
+  question: Question;
+  query: Query<Ranking>;
+}
+
+export function RankingList({ question, query }: Props): ReactElement {
   const { t } = useTranslation('filter');
   const format = useFormat();
   const now = useNow();
@@ -29,27 +33,15 @@ export function RankingList({ query }: { query: Query<Ranking> }): ReactElement 
 
   const header = date !== undefined && (
     <View>
-      <Tap
-        role="switch"
-        aria-checked={onlyAhead}
-        onPress={() => setOnlyAhead(!onlyAhead)}
-        style={layout.row}
-      >
-        <Text variant="strong" style={layout.fill}>
-          {t('notStarted')}
-        </Text>
-        <Icon
-          name={onlyAhead ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          size={44}
-          tone={onlyAhead ? 'primary' : 'muted'}
-        />
-      </Tap>
+      <SwitchRow label={t('notStarted')} value={onlyAhead} onChange={setOnlyAhead} />
       <Text variant="caption">{`${format.date(date)} · ${t('method')}`}</Text>
     </View>
   );
 
   return (
     <QueryList
+      // A new question starts from the top.
+      key={JSON.stringify(question)}
       query={query}
       staleSince={staleSince}
       data={shown}

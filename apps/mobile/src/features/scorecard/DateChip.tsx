@@ -3,12 +3,15 @@ import { useFormat } from '../../i18n/format';
 import { Calendar } from '../../ui/Calendar';
 import { Chip } from '../../ui/Chip';
 
-type Props = Omit<ComponentProps<typeof Calendar>, 'onClose'> & { title: string };
+type Props = Omit<ComponentProps<typeof Calendar>, 'onClose'> & {
+  title: string;
+  dateFormat?: Intl.DateTimeFormatOptions;
+};
 
 /** Shows a date, and opens a calendar to change it. */
-export function DateChip(calendar: Props): ReactElement {
+export function DateChip({ dateFormat, ...calendar }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const label = useFormat().date(calendar.date);
+  const label = useFormat().date(calendar.date, dateFormat);
   return (
     <>
       <Chip

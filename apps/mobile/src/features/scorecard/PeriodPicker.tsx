@@ -35,6 +35,7 @@ export function PeriodPicker({ value, yesterday, onChange }: Props): ReactElemen
               key={end}
               title={t(`range.${end}`)}
               date={range[end]}
+              dateFormat={{ dateStyle: 'short' }}
               max={yesterday}
               onChange={(date) => onChange(withEnd(range, end, date))}
             />

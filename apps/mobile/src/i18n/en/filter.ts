@@ -1,6 +1,5 @@
 export const filter = {
   line: 'Line',
-  homeHandicap: 'Home side’s handicap',
   outcome: 'Outcome',
   notStarted: 'Not started only',
   empty: {

@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const filter: Catalogue['filter'] = {
   line: 'Línea',
-  homeHandicap: 'Hándicap del local',
   outcome: 'Resultado',
   notStarted: 'Solo sin empezar',
   empty: {

@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const filter: Catalogue['filter'] = {
   line: 'Seuil',
-  homeHandicap: 'Handicap des locaux',
   outcome: 'Issue',
   notStarted: 'Matchs à venir seulement',
   empty: {

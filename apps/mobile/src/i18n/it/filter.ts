@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const filter: Catalogue['filter'] = {
   line: 'Soglia',
-  homeHandicap: 'Handicap dei padroni di casa',
   outcome: 'Esito',
   notStarted: 'Solo non iniziate',
   empty: {

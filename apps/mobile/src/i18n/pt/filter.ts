@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const filter: Catalogue['filter'] = {
   line: 'Linha',
-  homeHandicap: 'Handicap do mandante',
   outcome: 'Resultado',
   notStarted: 'Só os não iniciados',
   empty: {

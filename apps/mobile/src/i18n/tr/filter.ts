@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const filter: Catalogue['filter'] = {
   line: 'Sınır',
-  homeHandicap: 'Ev sahibinin handikabı',
   outcome: 'Sonuç',
   notStarted: 'Yalnızca başlamayanlar',
   empty: {

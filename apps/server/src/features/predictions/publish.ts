@@ -34,7 +34,7 @@ async function readDrafts(tx: Transaction, now: string, leagueIds?: string[]): P
   return rows.map(({ draft }) => draft as unknown as Draft);
 }
 
-function predictionsOf({ matchId, date, preMatch }: Draft): Row<'PublishedPrediction'>[] {
+export function predictionsOf({ matchId, date, preMatch }: Draft): Row<'PublishedPrediction'>[] {
   return predict(forecast(preMatch).distribution).map((prediction) => ({
     matchId,
     date,

@@ -15,9 +15,15 @@ const ENOUGH_ESTIMATES = 100;
 export const Tallies = v.record(v.string(), v.record(v.string(), Pair));
 export type Tallies = v.InferOutput<typeof Tallies>;
 
+/** Kept because building each key afresh adds a third to the time of a count. */
+const keys: Record<string, Record<string, Map<number | null, string>>> = {};
+
 function placeOf(estimate: MarketEstimate) {
+  const { market, line } = estimate;
   const { outcome, probability } = leadingOutcome(estimate);
-  const key = `${estimate.market} ${estimate.line} ${outcome}`;
+  const byLine = ((keys[market] ??= {})[outcome] ??= new Map());
+  let key = byLine.get(line);
+  if (!key) byLine.set(line, (key = `${market} ${line} ${outcome}`));
   return { key, outcome, percent: Math.round(probability * 100) };
 }
 
