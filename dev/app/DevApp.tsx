@@ -8,6 +8,7 @@ import { remindersStandIn } from './reminders';
 import { rewardedAdsStandIn } from './rewarded-ads';
 import { StandInDialogs } from './StandInDialogs';
 import { signInStandIn } from './sign-in';
+import { widgetStandIn } from './widget';
 
 function standIns(origin: string): Services {
   const apiUrl = `${origin}/api`;
@@ -25,12 +26,20 @@ function standIns(origin: string): Services {
       write: (secret) => keyStore.setItem('session', secret),
       clear: () => keyStore.removeItem('session'),
     },
+    widget: widgetStandIn,
   };
 }
 
-/** The real app with a stand-in for each native service. `origin` is the address of `npm run dev`. */
-export function DevApp({ origin }: { origin: string }): ReactElement {
-  const [services] = useState(() => standIns(origin));
+interface Props {
+  /** The address of `npm run dev`. */
+  origin: string;
+  /** Adapters to use in place of their stand-ins. */
+  real?: Partial<Services>;
+}
+
+/** The real app with a stand-in for each native service. */
+export function DevApp({ origin, real }: Props): ReactElement {
+  const [services] = useState(() => ({ ...standIns(origin), ...real }));
   return (
     <>
       <App services={services} />

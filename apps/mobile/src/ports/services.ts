@@ -6,6 +6,7 @@ import type { Reminders } from './reminders';
 import type { RewardedAds } from './rewarded-ads';
 import type { SignIn } from './sign-in';
 import type { TokenStore } from './token-store';
+import type { Widget } from './widget';
 
 /** All that an entry point hands to the app. */
 export interface Services {
@@ -16,6 +17,7 @@ export interface Services {
   rewardedAds: RewardedAds;
   signIn: SignIn;
   tokenStore: TokenStore;
+  widget: Widget;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
