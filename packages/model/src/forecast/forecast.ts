@@ -6,7 +6,7 @@ import { resultChances } from '../scores/grid.ts';
 import { type Edits, withEdits } from './rows.ts';
 
 /** The result chances as each cause is added to those before it. `edits` is the forecast itself. */
-export interface Explanation {
+interface Explanation {
   average: ResultChances;
   homeAdvantage: ResultChances;
   homeTeam: ResultChances;

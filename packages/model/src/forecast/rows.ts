@@ -8,7 +8,7 @@ export interface FormRow {
   conceded: number;
 }
 
-export interface SideEdits {
+interface SideEdits {
   /** The rows as they were prefilled. */
   stored: readonly FormRow[];
   /** The same rows as the user left them, then any older ones that the user added. */
@@ -21,36 +21,39 @@ export interface Edits {
 }
 
 /** Each row counts this much of the one after it. */
-const ROW_DECAY = 0.95;
+const ROW_DECAY = 0.94;
 /** Before any row is seen, a side is taken to have played this many average matches. */
 const PRIOR_MATCHES = 12;
 
 /**
- * The change in log goals that typed rows ask for: how far they stand from the stored ones, or
- * from the side's usual figure where none is stored, against all the evidence on that side.
+ * Moves a rating by how far the typed rows stand from the stored ones, or from the side's usual
+ * figure where none is stored, against all the evidence on that side.
  */
-function shift(edits: SideEdits, column: keyof FormRow, usual: number, matches: number): number {
-  const surplus = edits.typed.reduce(
-    (sum, row, age) =>
-      sum + ROW_DECAY ** age * (row[column] - (edits.stored[age]?.[column] ?? usual)),
+function edited(
+  rating: number,
+  column: keyof FormRow,
+  { stored, typed, matches, level }: SideEdits & { matches: number; level: number },
+): number {
+  const usual = Math.exp(level + rating);
+  const surplus = typed.reduce(
+    (sum, row, age) => sum + ROW_DECAY ** age * (row[column] - (stored[age]?.[column] ?? usual)),
     0,
   );
-  const seen = Math.max(matches, edits.typed.length);
+  const seen = Math.max(matches, typed.length);
   const evidence = PRIOR_MATCHES + (1 - ROW_DECAY ** seen) / (1 - ROW_DECAY);
   // Linear for likely edits, and logarithmic for a run of 20-0 wins.
-  return Math.asinh(surplus / (evidence * usual));
+  return rating + Math.asinh(surplus / (evidence * Math.exp(level)));
 }
 
-export function withEdits(preMatch: PreMatch, { home, away }: Edits): PreMatch {
-  const { level, homeMatches, awayMatches } = preMatch;
-  const edited = (rating: number, edits: SideEdits, column: keyof FormRow, matches: number) =>
-    rating + shift(edits, column, Math.exp(level + rating), matches);
+export function withEdits(preMatch: PreMatch, edits: Edits): PreMatch {
+  const home = { ...edits.home, matches: preMatch.homeMatches, level: preMatch.level };
+  const away = { ...edits.away, matches: preMatch.awayMatches, level: preMatch.level };
   return {
     ...preMatch,
-    homeAttack: edited(preMatch.homeAttack, home, 'scored', homeMatches),
-    homeLeak: edited(preMatch.homeLeak, home, 'conceded', homeMatches),
-    awayAttack: edited(preMatch.awayAttack, away, 'scored', awayMatches),
-    awayLeak: edited(preMatch.awayLeak, away, 'conceded', awayMatches),
+    homeAttack: edited(preMatch.homeAttack, 'scored', home),
+    homeLeak: edited(preMatch.homeLeak, 'conceded', home),
+    awayAttack: edited(preMatch.awayAttack, 'scored', away),
+    awayLeak: edited(preMatch.awayLeak, 'conceded', away),
   };
 }
 

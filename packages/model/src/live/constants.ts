@@ -1,3 +1,4 @@
+/** What the `fit` command found on matches with a timeline. */
 export const LIVE_CONSTANTS = {
   /** How much faster goals come in the 90th minute than in the first. */
   rise: 0.266,

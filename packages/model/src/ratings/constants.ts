@@ -3,7 +3,7 @@
  * positive, so that they can be fitted on a log scale.
  */
 export const RATING_CONSTANTS = {
-  // A team's strength and tempo: the variance that each gains in a day and over a break.
+  // A team's strength and tempo: the variance gained in a day, and what a long break does.
   strengthDrift: 1.15e-5,
   strengthBreak: 0.0026,
   tempoDrift: 3.69e-6,

@@ -3,7 +3,7 @@ import type { Rating } from './rating.ts';
 import type { Season } from './season.ts';
 
 export interface Team {
-  /** Counted from the average of `ratedIn`. It adds to the goals scored and takes from those conceded. */
+  /** Counted from `ratedIn`'s average. It adds to goals scored and takes from goals conceded. */
   strength: Rating;
   /** It adds to the goals of both sides. */
   tempo: Rating;
@@ -20,7 +20,7 @@ export interface Team {
 }
 
 export const CHANCE_COUNTS = ['shots', 'shotsOnTarget', 'xg'] as const;
-export type ChanceCount = (typeof CHANCE_COUNTS)[number];
+type ChanceCount = (typeof CHANCE_COUNTS)[number];
 
 /** Sums over a competition's matches, in which older ones count for less. */
 export interface Tally {

@@ -11,9 +11,10 @@ import { emptyState } from '@fmp/model/ratings/state';
 import { walkForward } from '@fmp/model/ratings/walk-forward';
 import { scoreDistribution } from '@fmp/model/scores/distribution';
 import { Scorer, winnerBits } from '@fmp/model/scoring/scorer';
+import type { MatchRecord } from '../ingest/match-record.ts';
 import { tiesBetweenLeagues } from './cup-ties.ts';
 import type { FinishedMatch } from './history.ts';
-import { momentsOf } from './timelines.ts';
+import { momentsOf, type Timeline } from './timelines.ts';
 
 /** Our forecasts of some matches, and both ours and the bookmakers' of those that have odds. */
 export interface Comparison {
@@ -79,17 +80,32 @@ function compare(comparison: Comparison, ours: number[], winners: number, odds?:
   comparison.odds.add(odds, winners);
 }
 
+function oddsOn(market: MarketId, { odds }: MatchRecord): number[] | undefined {
+  if (market === 'result') return odds && powerChances(odds.result);
+  return market === 'totalGoals' ? odds?.total && powerChances(odds.total) : undefined;
+}
+
+function scoreInPlay(inPlay: Comparisons, timeline: Timeline, goals: Pair, winners: number): void {
+  for (const moment of momentsOf(timeline, SCORED_MINUTES)) {
+    const chances = liveChances(goals, moment);
+    const labels = ['All minutes', `Minute ${moment.minute}`];
+    if (moment.redCards[0] !== moment.redCards[1]) labels.push('With a side a man down');
+    for (const label of labels) compare(labelled(inPlay, label), chances, winners);
+  }
+}
+
 /** Prices each market's main line for each match, and scores it unless it was forfeited. */
 export function scoreForecasts(
   forecasts: ReturnType<typeof forecastFrom>,
   onPriced?: (match: FinishedMatch, estimates: MarketEstimate[]) => void,
 ): Backtest {
-  const { markets, leagues, groups, inPlay }: Backtest = {
+  const backtest: Backtest = {
     markets: new Map(),
     leagues: new Map(),
     groups: new Map(),
     inPlay: new Map(),
   };
+  const { markets, leagues, groups, inPlay } = backtest;
   const ties = tiesBetweenLeagues(forecasts.map(({ match }) => match.record));
 
   for (const { match, goals } of forecasts) {
@@ -102,34 +118,16 @@ export function scoreForecasts(
       const won = winningOutcomes(market, line, score);
       if (!won) continue;
       const winners = winnerBits(MARKETS[market].outcomes, won);
-      const prices =
-        (market === 'result' && record.odds?.result) ||
-        (market === 'totalGoals' && record.odds?.total);
-      const odds = prices ? powerChances(prices) : undefined;
-      const overall = markets.get(market) ?? opened(markets, market, `${market} ${line ?? ''}`);
-      compare(overall, chances, winners, odds);
-      if (market !== 'result') continue;
-
-      const { key, name, country } = record.league;
-      compare(
-        leagues.get(key) ?? opened(leagues, key, `${country} ${name}`),
-        chances,
-        winners,
-        odds,
-      );
-      if (ties.has(record))
-        compare(labelled(groups, 'Cup ties between leagues'), chances, winners, odds);
-      if (!timeline) continue;
-      compare(labelled(groups, 'Matches with a timeline'), chances, winners, odds);
-      for (const moment of momentsOf(timeline, SCORED_MINUTES)) {
-        const live = liveChances(goals, moment);
-        compare(labelled(inPlay, 'All minutes'), live, winners);
-        compare(labelled(inPlay, `Minute ${moment.minute}`), live, winners);
-        if (moment.redCards[0] !== moment.redCards[1]) {
-          compare(labelled(inPlay, 'With a side a man down'), live, winners);
-        }
+      const rows = [markets.get(market) ?? opened(markets, market, `${market} ${line ?? ''}`)];
+      if (market === 'result') {
+        const { key, name, country } = record.league;
+        rows.push(leagues.get(key) ?? opened(leagues, key, `${country} ${name}`));
+        if (ties.has(record)) rows.push(labelled(groups, 'Cup ties between leagues'));
+        if (timeline) scoreInPlay(inPlay, timeline, goals, winners);
       }
+      const odds = oddsOn(market, record);
+      for (const row of rows) compare(row, chances, winners, odds);
     }
   }
-  return { markets, leagues, groups, inPlay };
+  return backtest;
 }

@@ -25,7 +25,7 @@ function tick(at: number): string {
 /** A point, with the 95% interval of what happened. */
 function point({ count, stated, happened }: CalibrationBand): string {
   const margin = 1.96 * Math.sqrt((happened * (1 - happened)) / count);
-  return `<path d="M${x(stated)} ${y(happened - margin)}V${y(happened + margin)}" stroke="#1456c8"/>
+  return `<path d="M${x(stated)} ${y(Math.max(0, happened - margin))}V${y(Math.min(1, happened + margin))}" stroke="#1456c8"/>
 <circle cx="${x(stated)}" cy="${y(happened)}" r="3" fill="#1456c8"/>`;
 }
 
