@@ -1,6 +1,11 @@
 import { trialOffer } from '@fmp/server/features/entitlements/trial-offer';
 import { type Html, html } from '@fmp/server/features/pages/html';
-import { happyHourAt } from '@fmp/server/features/rewards/happy-hours';
+import {
+  addHappyHour,
+  happyHourAt,
+  readHappyHours,
+  removeHappyHour,
+} from '@fmp/server/features/rewards/happy-hours';
 import type { Services } from '@fmp/server/services';
 import { type Request, type RequestHandler, Router } from 'express';
 import * as v from 'valibot';
@@ -44,11 +49,11 @@ export function controlPage(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   play: StoreStandIn,
 ): Router {
-  const { HappyHour } = db.orm.public;
+  const happyHourNow = async () => happyHourAt(await readHappyHours(db, clock.now()), clock.now());
 
   async function page(): Promise<Html> {
     const sales = (await play.all()).filter(({ status }) => status !== 'replaced');
-    const isHappyHour = (await happyHourAt(db, clock.now())) !== null;
+    const isHappyHour = (await happyHourNow()) !== undefined;
     return html`<!doctype html>
 <html lang="en">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -75,15 +80,16 @@ export function controlPage(
 
   function startHappyHour(): Promise<unknown> {
     const startsAt = clock.now();
-    return HappyHour.create({
+    return addHappyHour(db, {
       startsAt,
       endsAt: new Date(+startsAt + 3_600_000),
       creditsPerVideo: 3,
     });
   }
 
-  function endHappyHour(): Promise<unknown> {
-    return HappyHour.where((window) => window.startsAt.lte(clock.now())).deleteAndCount();
+  async function endHappyHour(): Promise<void> {
+    const window = await happyHourNow();
+    if (window) await removeHappyHour(db, window.id);
   }
 
   return Router()

@@ -58,6 +58,12 @@ const EVENTS = {
 } satisfies Record<string, (sale: Sale, now: number) => Partial<Sale>>;
 export type SaleEvent = keyof typeof EVENTS;
 
+/** A subscription that is left alone renews whenever its period ends. */
+function asOf(now: number, sale: Sale): Sale {
+  if (sale.status !== 'active' || sale.endsAt > now) return sale;
+  return asOf(now, { ...sale, ...EVENTS.renew(sale, sale.endsAt) });
+}
+
 /** A store's own records. They are kept in the database, and so outlast `npm run dev`. */
 export interface Ledger {
   all(): Promise<Sale[]>;
@@ -119,9 +125,13 @@ export function createLedger(
     ];
   }
 
+  async function all(): Promise<Sale[]> {
+    return Object.values((await stored.read(db)) ?? {}).map((sale) => asOf(now(), sale));
+  }
+
   return {
-    all: async () => Object.values((await stored.read(db)) ?? {}),
-    find: async (id) => (await stored.read(db))?.[id],
+    all,
+    find: async (id) => (await all()).find((sale) => sale.id === id),
     async sell(order) {
       const [sale] = await write((sales) => sell(order, Object.values(sales)));
       return found(sale).id;

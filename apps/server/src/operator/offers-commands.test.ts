@@ -26,6 +26,7 @@ test('a Happy Hour that is added reaches users until it is removed', {
   expect((await user.call(getRewardOffer)).happyHour).toMatchObject({ creditsPerVideo: 3 });
 
   await operator('happy-hour remove 1');
+  await api.services.changes.caughtUp();
   expect((await user.call(getRewardOffer)).happyHour).toBeNull();
 });
 

@@ -1,10 +1,15 @@
 import { DateTime } from 'luxon';
-import type { Row } from '../db/database.ts';
 import { ExplainedError } from '../explained-error.ts';
 import { trialOffer } from '../features/entitlements/trial-offer.ts';
+import {
+  addHappyHour,
+  type HappyHour,
+  readHappyHours,
+  removeHappyHour,
+} from '../features/rewards/happy-hours.ts';
 import { withDatabase } from './with-database.ts';
 
-function describe({ id, startsAt, endsAt, creditsPerVideo }: Row<'HappyHour'>): string {
+function describe({ id, startsAt, endsAt, creditsPerVideo }: HappyHour): string {
   const utc = (time: Date): string =>
     DateTime.fromJSDate(time).toUTC().toFormat('yyyy-MM-dd HH:mm');
   return `${id}: ${utc(startsAt)} to ${utc(endsAt)} UTC, ${creditsPerVideo} credits a video`;
@@ -21,11 +26,7 @@ function startOf(text: string): DateTime {
 }
 
 export async function runListHappyHours(): Promise<void> {
-  const windows = await withDatabase(async ({ db }) =>
-    db.orm.public.HappyHour.where((window) => window.endsAt.gt(new Date()))
-      .orderBy((window) => window.startsAt.asc())
-      .all(),
-  );
+  const windows = await withDatabase(({ db }) => readHappyHours(db, new Date()));
   console.log(windows.map(describe).join('\n') || 'No Happy Hour is under way or planned.');
 }
 
@@ -37,16 +38,14 @@ export async function runAddHappyHour(
   const endsAt = from.plus({ minutes }).toJSDate();
   if (endsAt <= new Date()) throw new ExplainedError('That window is already over.');
   const window = await withDatabase(({ db }) =>
-    db.orm.public.HappyHour.create({ startsAt: from.toJSDate(), endsAt, creditsPerVideo: credits }),
+    addHappyHour(db, { startsAt: from.toJSDate(), endsAt, creditsPerVideo: credits }),
   );
   console.log(`Added ${describe(window)}`);
 }
 
 export async function runRemoveHappyHour(id: number): Promise<void> {
-  const count = await withDatabase(({ db }) =>
-    db.orm.public.HappyHour.where({ id }).deleteAndCount(),
-  );
-  if (count === 0) throw new ExplainedError(`There is no window ${id}. See "happy-hour list".`);
+  const wasThere = await withDatabase(({ db }) => removeHappyHour(db, id));
+  if (!wasThere) throw new ExplainedError(`There is no window ${id}. See "happy-hour list".`);
   console.log(`Removed window ${id}.`);
 }
 

@@ -5,6 +5,6 @@ import { useNow } from '../../ui/use-now';
 export function useTimeUntil(instant: string): string {
   const { t } = useTranslation('credits');
   const total = Math.max(1, Math.ceil((Date.parse(instant) - useNow(5000)) / 60_000));
-  const parts = { hours: Math.floor(total / 60), minutes: total % 60 };
-  return t(parts.hours > 0 ? 'hoursAndMinutes' : 'minutes', parts);
+  if (total <= 60) return t('minutes', { minutes: total });
+  return t('hoursAndMinutes', { hours: Math.floor(total / 60), minutes: total % 60 });
 }

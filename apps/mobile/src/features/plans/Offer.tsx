@@ -2,6 +2,7 @@ import { PLANS } from '@fmp/contract/plans';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Product } from '../../ports/billing';
+import { useServices } from '../../ports/services';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -19,6 +20,8 @@ export function Offer({ product, withTrial, isHeld, disabled, checkout }: Props)
   const { t } = useTranslation(['plans', 'common']);
   const { tier, price, trialDays: days = 0 } = product;
   const plan = t(`common:plan.${tier}`);
+  // The App Store gives its trial to everybody who is eligible, whichever button they press.
+  const isTrialOnly = useServices().billing.store === 'apple' && withTrial;
   const buying = (wanted: Purchasable): Omit<ButtonProps, 'label'> => ({
     disabled,
     busy: checkout.underWay === wanted,
@@ -43,7 +46,7 @@ export function Offer({ product, withTrial, isHeld, disabled, checkout }: Props)
           </Text>
         </>
       )}
-      {!isHeld && (
+      {!isHeld && !isTrialOnly && (
         <Button
           kind={withTrial ? 'tonal' : 'filled'}
           label={t('buy', { plan })}

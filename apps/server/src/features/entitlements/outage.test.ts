@@ -35,17 +35,17 @@ describe.each([
     },
   );
 
-  test('a plan that is due to renew stands for up to three days, and returns with the store', async () => {
+  test('a plan that is due to renew stands for a day more, and returns with the store', async () => {
     const user = await api.signIn();
     const id = await buy(user, { tier: 'vip' });
     store.trouble = answering(503, {});
     api.clock.advance({ days: 30 });
     await store.apply(id, 'renew');
 
-    for (const plan of ['vip', 'vip', 'vip', 'free']) {
+    for (const plan of ['vip', 'vip', 'free']) {
       await checkRenewals(api);
       expect(await planOf(user)).toBe(plan);
-      api.clock.advance({ days: 1 });
+      api.clock.advance({ hours: 23 });
     }
     store.trouble = undefined;
     await checkRenewals(api);

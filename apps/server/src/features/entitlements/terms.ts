@@ -4,45 +4,48 @@ import type { Subscription } from '../../ports/store.ts';
 
 type Entitlement = Row<'Entitlement'>;
 type Period = Pick<Entitlement, 'state' | 'periodEndsAt'>;
-type Timing = Pick<Entitlement, 'expiresAt' | 'nextCheckAt'>;
-type Terms = Period & Timing & Pick<Entitlement, 'tier' | 'source' | 'isTest'>;
+type Terms = Omit<Entitlement, 'purchaseId' | 'store' | 'userId' | 'checkedAt'>;
 
 const HOUR_MS = 3_600_000;
-/** A plan that is due to renew outlasts its period by this, so that it has no gap at renewal. */
-const LEEWAY_MS = HOUR_MS;
-/** The leeway rolls on for up to this long while the store does not say how the renewal went. */
-const MAX_OVERDUE_MS = 72 * HOUR_MS;
-const SOONEST_CHECK_MS = 5 * 60_000;
+/** How long a plan outlasts its period in each state that has one, unless the store says more. */
+const LEEWAY_MS: Partial<Record<Entitlement['state'], number>> = {
+  // The store may be out of reach just when it takes the next payment.
+  renewing: 24 * HOUR_MS,
+  // News of the old plan's end can come before news of the new plan.
+  replaced: HOUR_MS,
+  cancelled: 0,
+  grace: 0,
+};
+export const RETRY_MS: number = 5 * 60_000;
 /** Finds a refund or a recovered payment whose notification never came. */
-const LATEST_CHECK_MS = 24 * HOUR_MS;
+const ROUTINE_CHECK_MS = 24 * HOUR_MS;
 
 /** Long past, so that no clock which is behind can bring a plan back. */
 export const NO_ACCESS: Date = new Date(0);
 
 function accessEnd({ state, periodEndsAt }: Period, now: Date): Date {
-  // News of the old plan's end can come before news of the new plan.
-  if (state === 'replaced') return new Date(Math.min(+periodEndsAt, +now) + LEEWAY_MS);
-  if (state !== 'renewing') return givesAccess(state) ? periodEndsAt : NO_ACCESS;
-  const awaited = Math.max(+periodEndsAt, +now) + LEEWAY_MS;
-  return new Date(Math.min(awaited, +periodEndsAt + MAX_OVERDUE_MS));
+  const leeway = LEEWAY_MS[state];
+  if (leeway === undefined) return NO_ACCESS;
+  const end = state === 'replaced' ? Math.min(+periodEndsAt, +now) : +periodEndsAt;
+  return new Date(end + leeway);
 }
 
-function nextCheck({ state, periodEndsAt }: Period, now: Date): Date | null {
+function nextCheck(subscription: Subscription, now: Date): Date | null {
+  const { state, periodEndsAt, acknowledge } = subscription;
   if (state === 'ended' || state === 'replaced') return null;
   const untilEnd = +periodEndsAt - +now;
-  if (untilEnd > 0) return new Date(+now + Math.min(untilEnd, LATEST_CHECK_MS));
-  return new Date(+now + (givesAccess(state) ? SOONEST_CHECK_MS : LATEST_CHECK_MS));
+  // Either a renewal is overdue, or the acknowledgement that follows may fail.
+  const isUnsettled = accessEnd(subscription, now) > now && (untilEnd <= 0 || acknowledge);
+  if (isUnsettled) return new Date(+now + RETRY_MS);
+  return new Date(+now + (untilEnd > 0 ? Math.min(untilEnd, ROUTINE_CHECK_MS) : ROUTINE_CHECK_MS));
 }
 
 /** What the store's word is worth to an account. */
 export function termsOf(subscription: Subscription, mayHaveTrial: boolean, now: Date): Terms {
   const { tier, periodEndsAt, isTest } = subscription;
-  const isLive = givesAccess(subscription.state);
-  const isTrial = isLive && subscription.isTrial && tier === 'premium';
+  const isTrial = subscription.isTrial && tier === 'premium' && givesAccess(subscription.state);
   // A second trial, from another store account, gives nothing until its first payment.
   const state = isTrial && !mayHaveTrial ? 'pending' : subscription.state;
-  // Coming back soon makes up for an acknowledgement that fails.
-  const needsAcknowledging = isLive && subscription.acknowledge;
   return {
     tier,
     source: isTrial && mayHaveTrial ? 'trial' : 'store',
@@ -50,13 +53,6 @@ export function termsOf(subscription: Subscription, mayHaveTrial: boolean, now: 
     periodEndsAt,
     isTest,
     expiresAt: accessEnd({ state, periodEndsAt }, now),
-    nextCheckAt: needsAcknowledging
-      ? new Date(+now + SOONEST_CHECK_MS)
-      : nextCheck(subscription, now),
+    nextCheckAt: nextCheck(subscription, now),
   };
-}
-
-/** While the store gives no answer, its last one stands. */
-export function timingInOutage(last: Period, now: Date): Timing {
-  return { expiresAt: accessEnd(last, now), nextCheckAt: new Date(+now + SOONEST_CHECK_MS) };
 }

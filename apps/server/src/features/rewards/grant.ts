@@ -4,7 +4,7 @@ import type { WatchedVideo } from '../../ports/ad-network.ts';
 import type { Services } from '../../services.ts';
 import { withUserLock } from '../account/locked-user.ts';
 import { readToday, saveToday } from '../allowance/usage.ts';
-import { happyHourAt } from './happy-hours.ts';
+import { happyHourAt, readHappyHours } from './happy-hours.ts';
 
 /** Pays for a confirmed video once, however often it is confirmed. Gives the credits added. */
 export async function grantReward(
@@ -14,7 +14,8 @@ export async function grantReward(
 ): Promise<number> {
   const { db } = services;
   if (!(await db.orm.public.RewardTicket.where({ id, userId }).first())) return 0;
-  const credits = (await happyHourAt(db, receivedAt))?.creditsPerVideo ?? CREDITS_PER_VIDEO;
+  const happyHour = happyHourAt(await readHappyHours(db, receivedAt), receivedAt);
+  const credits = happyHour?.creditsPerVideo ?? CREDITS_PER_VIDEO;
 
   return withUserLock(services, userId, async ({ tx, user, now }) => {
     const today = await readToday(tx, user, now);
