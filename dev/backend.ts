@@ -1,5 +1,5 @@
 import { connect, REQUEST_TIMEOUT_MS } from '@fmp/server/db/connection';
-import { startServer } from '@fmp/server/server';
+import { type ServerOptions, startServer } from '@fmp/server/server';
 import type { Services } from '@fmp/server/services';
 import { createOutsideWorld, type OutsideWorld } from './stand-ins/outside-world.ts';
 
@@ -11,21 +11,20 @@ export interface Backend extends OutsideWorld {
   stop(): Promise<void>;
 }
 
-interface BackendOptions extends Pick<Services, 'clock' | 'log'> {
+interface BackendOptions extends Pick<Services, 'clock' | 'log'>, ServerOptions {
   databaseUrl: string;
-  port: number;
 }
 
 /** The real API on a real database, with stand-ins for everything outside. */
 export async function startBackend({
   databaseUrl,
-  port,
   clock,
   log,
+  ...options
 }: BackendOptions): Promise<Backend> {
   const connection = await connect(databaseUrl, REQUEST_TIMEOUT_MS);
   const world = await createOutsideWorld({ ...connection, clock, log });
-  const server = await startServer(world.services, { port, host: LOOPBACK });
+  const server = await startServer(world.services, { ...options, host: LOOPBACK });
   return {
     ...world,
     url: `http://${LOOPBACK}:${server.port}`,

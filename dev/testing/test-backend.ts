@@ -10,6 +10,8 @@ import { type TestClock, testClock } from './test-clock.ts';
 import { throwawayDatabase } from './throwaway-database.ts';
 
 const RENEW_AFTER_MS = 10 * 60_000;
+/** The limiter uses the system clock, while a test may simulate weeks in one minute. */
+const NO_RATE_LIMITS = { perUser: Number.MAX_SAFE_INTEGER, perAddress: Number.MAX_SAFE_INTEGER };
 
 interface UserOptions {
   plan?: PlanId;
@@ -40,7 +42,13 @@ export async function startTestBackend(
 ): Promise<TestBackend> {
   const database = await throwawayDatabase(templateUrl);
   const clock = testClock();
-  const backend = await startBackend({ databaseUrl: database.url, port: 0, clock, log });
+  const backend = await startBackend({
+    databaseUrl: database.url,
+    port: 0,
+    clock,
+    log,
+    rateLimits: NO_RATE_LIMITS,
+  });
   const { db } = backend.services;
   const anonymous = createClient(backend.url);
 

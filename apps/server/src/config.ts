@@ -1,8 +1,10 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isIP, isIPv4 } from 'node:net';
 import * as v from 'valibot';
-import { CommaList, DatabaseUrl, port } from './environment.ts';
+import { CommaList, DatabaseUrl, integerBetween, Port, port } from './environment.ts';
 import { ExplainedError } from './explained-error.ts';
+import { DEFAULT_RATE_LIMITS } from './http/rate-limit.ts';
 
 /** The path of a file, which is read at start so that a wrong one is heard of at once. */
 function fileOf<Content>(
@@ -22,6 +24,15 @@ function fileOf<Content>(
   );
 }
 
+function isAddressOrSubnet(text: string): boolean {
+  if (isIP(text)) return true;
+  const [, address = '', prefixLength] = /^(.+)\/([1-9]\d*)$/.exec(text) ?? [];
+  return isIP(address) > 0 && Number(prefixLength) <= (isIPv4(address) ? 32 : 128);
+}
+
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
+const Ip = v.pipe(v.string(), v.ip('must be an IP address'));
+const RequestsPerMinute = integerBetween(1, 10_000_000);
 const Email = v.pipe(v.string(), v.email('must be an email address'));
 const ServiceAccount = v.object({ client_email: v.string(), private_key: v.string() });
 
@@ -30,7 +41,22 @@ export const Config = v.object({
   DATABASE_URL: DatabaseUrl,
   TOKEN_SECRET: v.pipe(v.string(), v.minLength(32, 'must be at least 32 characters')),
   GOOGLE_CLIENT_IDS: CommaList,
+  LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
+
+  HOST: v.optional(Ip),
   PORT: port(3000),
+  METRICS_HOST: v.optional(Ip, '127.0.0.1'),
+  METRICS_PORT: v.optional(Port),
+  TRUSTED_PROXIES: v.optional(
+    v.pipe(
+      CommaList,
+      v.everyItem(isAddressOrSubnet, 'must list addresses, or subnets like 10.0.0.0/8'),
+    ),
+  ),
+  RATE_LIMIT_PER_USER: v.optional(RequestsPerMinute, String(DEFAULT_RATE_LIMITS.perUser)),
+  RATE_LIMIT_PER_ADDRESS: v.optional(RequestsPerMinute, String(DEFAULT_RATE_LIMITS.perAddress)),
+  DRAIN_SECONDS: v.optional(integerBetween(0, 15), '0'),
+
   ...v.partial(
     v.object({
       ADMOB_AD_UNIT_IDS: v.pipe(

@@ -6,14 +6,21 @@ export const DatabaseUrl = v.pipe(
   v.regex(/^postgres(ql)?:\/\//, 'must look like postgresql://user@host/database'),
 );
 
-export function port(fallback: number): v.GenericSchema<string | undefined, number> {
-  const message = 'must be a port number';
+export function integerBetween(min: number, max: number): v.GenericSchema<string, number> {
+  const message = `must be an integer from ${min} to ${max}`;
   return v.pipe(
-    v.optional(v.string(), String(fallback)),
+    v.string(),
     v.digits(message),
     v.transform(Number),
-    v.maxValue(65_535, message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
   );
+}
+
+export const Port = integerBetween(0, 65_535);
+
+export function port(fallback: number): v.GenericSchema<string | undefined, number> {
+  return v.optional(Port, String(fallback));
 }
 
 export const CommaList = v.pipe(

@@ -1,3 +1,5 @@
+import { createUsageJobs } from './features/allowance/jobs.ts';
+import { createSessionJobs } from './features/auth/jobs.ts';
 import { deletionJobs } from './features/deletion/jobs.ts';
 import { entitlementJobs } from './features/entitlements/jobs.ts';
 import { feedJobs } from './features/feed/jobs.ts';
@@ -19,5 +21,7 @@ export function allJobs(services: Services, feed?: Feed): Job[] {
     ...entitlementJobs(services),
     ...rewardJobs(services),
     ...deletionJobs(services),
+    ...createSessionJobs(services),
+    ...createUsageJobs(services),
   ];
 }

@@ -9,10 +9,19 @@ import { onShutdown } from './shutdown.ts';
 await runEntry(async () => {
   const config = readEnvironment(Config.entries);
   const services = await productionServices(config, REQUEST_TIMEOUT_MS);
-  const server = await startServer(services, { port: config.PORT });
-  services.log.info({ port: server.port }, 'listening');
+  const server = await startServer(services, {
+    host: config.HOST,
+    port: config.PORT,
+    metricsAddress:
+      config.METRICS_PORT === undefined
+        ? undefined
+        : { host: config.METRICS_HOST, port: config.METRICS_PORT, setting: 'METRICS_PORT' },
+    trustedProxies: config.TRUSTED_PROXIES,
+    rateLimits: { perUser: config.RATE_LIMIT_PER_USER, perAddress: config.RATE_LIMIT_PER_ADDRESS },
+  });
   onShutdown(async () => {
-    await server.stop();
+    await server.stop(config.DRAIN_SECONDS * 1000);
     await services.close();
   });
+  services.log.info({ port: server.port, metricsPort: server.metricsPort }, 'listening');
 });

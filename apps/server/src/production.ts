@@ -75,7 +75,7 @@ export async function productionServices(
   const real = adapters(config);
   const connection = await connect(config.DATABASE_URL, timeoutMs);
   await claimDatabase(connection.db, 'production');
-  const log = pino();
+  const log = pino({ level: config.LOG_LEVEL });
   warnOfAbsent(real, log);
   return { ...connection, ...real, clock, log, tokenSecret: config.TOKEN_SECRET };
 }

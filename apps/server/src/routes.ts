@@ -16,7 +16,7 @@ import type { Route } from './http/route.ts';
 import type { Services } from './services.ts';
 
 /** express tries routes in order, so the polled ones come first. */
-export function allRoutes(services: Services): Route[] {
+export function allRoutes(services: Services, shutdownSignal?: AbortSignal): Route[] {
   return [
     ...matchRoutes(services),
     ...trackingRoutes(services),
@@ -31,6 +31,6 @@ export function allRoutes(services: Services): Route[] {
     ...leagueRoutes(services),
     ...predictionRoutes(services),
     ...rewardRoutes(services),
-    ...healthRoutes(),
+    ...healthRoutes(services, shutdownSignal),
   ];
 }

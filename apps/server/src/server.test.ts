@@ -6,7 +6,7 @@ import { backendForFile } from '@fmp/dev/testing/backend-for-file';
 import { startTestBackend } from '@fmp/dev/testing/test-backend';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { pino } from 'pino';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { describe, expect, inject, onTestFinished, test } from 'vitest';
 
 const api = await backendForFile();
 
@@ -40,15 +40,50 @@ test.each([
   expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
 });
 
-test('a failure is logged without the tokens of its request', async () => {
+test.each(['/healthz', '/me', '/nowhere', '/privacy'])(
+  '%s has the security headers',
+  async (path) => {
+    const { headers } = await fetch(api.url + path);
+
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-security-policy': expect.stringMatching(
+        /default-src 'none'.*frame-ancestors 'none'/,
+      ),
+      'strict-transport-security': expect.stringContaining('max-age='),
+      'x-content-type-options': 'nosniff',
+    });
+    expect(headers.has('x-powered-by')).toBe(false);
+  },
+);
+
+describe('X-Request-Id', () => {
+  const fetchRequestId = async (headers) =>
+    (await api.anonymous.send(getHealth, { headers })).headers.get('x-request-id');
+
+  test('is unique to each request', async () => {
+    expect(await fetchRequestId()).not.toBe(await fetchRequestId());
+  });
+
+  test("keeps a proxy's value", async () => {
+    expect(await fetchRequestId({ 'x-request-id': 'from-proxy-1' })).toBe('from-proxy-1');
+  });
+
+  test('replaces a malformed value', async () => {
+    expect(await fetchRequestId({ 'x-request-id': '"} <script>' })).toMatch(/^[\da-f-]{36}$/);
+  });
+});
+
+test('requests are logged by id, failures with their cause, and none with its tokens', async () => {
   const lines = [];
   const broken = await startTestBackend(
     inject('templateUrl'),
-    pino({}, { write: (line) => lines.push(line) }),
+    pino({ level: 'debug' }, { write: (line) => lines.push(line) }),
   );
   onTestFinished(() => broken.stop());
   const user = await broken.signIn();
   const { accessToken, refreshToken } = user.tokens;
+  await user.send(getHealth, { query: { refreshToken }, headers: { 'x-request-id': 'mine' } });
+  await user.send(refreshSession, { body: { refreshToken: `${refreshToken}!` } });
   await runSql(broken.databaseUrl, 'drop table "Session"');
 
   await expect(user.call(getAccount)).rejects.toMatchObject({ code: 'internal' });
@@ -56,7 +91,16 @@ test('a failure is logged without the tokens of its request', async () => {
     code: 'internal',
   });
 
-  expect(lines.join()).toContain('/auth/refresh');
+  await expect
+    .poll(() => lines.map((line) => JSON.parse(line)))
+    .toMatchObject([
+      { route: '/auth/google', status: 200 },
+      { route: '/healthz', status: 200, id: 'mine' },
+      { route: '/auth/refresh', status: 400, error: { code: 'invalid_request' } },
+      { route: '/me', status: 500 },
+      { route: '/auth/refresh', status: 500 },
+    ]);
+  expect(lines.at(-1)).toContain('does not exist');
   for (const token of [accessToken, refreshToken])
     expect(lines.join()).not.toContain(token.split('.')[2]);
 });

@@ -8,3 +8,10 @@ export const getHealth = endpoint({
   access: 'public',
   response: v.object({ status: v.literal('ok') }),
 });
+
+export const getReadiness = endpoint({
+  ...getHealth,
+  path: '/readyz',
+  summary:
+    'Whether the process should be sent requests: it reaches its database and is not stopping',
+});

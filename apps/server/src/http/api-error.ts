@@ -1,15 +1,18 @@
 import type { ErrorBody, ErrorCode } from '@fmp/contract/errors';
 
+interface ApiErrorOptions extends Omit<ErrorBody['error'], 'code'>, ErrorOptions {
+  retryAfterSeconds?: number;
+}
+
 /** A refusal to answer the caller with. Thrown inside a transaction, it also rolls that back. */
 export class ApiError extends Error {
   readonly body: ErrorBody;
+  readonly retryAfterSeconds?: number;
 
-  constructor(
-    code: ErrorCode,
-    { cause, ...where }: Omit<ErrorBody['error'], 'code'> & ErrorOptions = {},
-  ) {
+  constructor(code: ErrorCode, { cause, retryAfterSeconds, ...details }: ApiErrorOptions = {}) {
     super(code, { cause });
-    this.body = { error: { code, ...where } };
+    this.body = { error: { code, ...details } };
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

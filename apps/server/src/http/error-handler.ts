@@ -1,6 +1,5 @@
 import { ERROR_STATUS } from '@fmp/contract/errors';
 import type { ErrorRequestHandler } from 'express';
-import type { Logger } from 'pino';
 import { isOutage } from '../db/outage.ts';
 import { ApiError } from './api-error.ts';
 
@@ -16,21 +15,18 @@ function toApiError(error: unknown): ApiError {
 }
 
 /** Only stacks are logged: an error's other properties can hold the request, tokens and all. */
-export function stacksOf(error: unknown): string[] {
+export function getStackTraces(error: unknown): string[] {
   if (!(error instanceof Error)) return [];
-  return [error.stack ?? error.message, ...stacksOf(error.cause)];
+  return [error.stack ?? error.message, ...getStackTraces(error.cause)];
 }
 
-export function errorHandler(log: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, _next) => {
-    const { body } = toApiError(error);
-    const status = ERROR_STATUS[body.error.code];
-    if (status >= 500) {
-      log.error(
-        { method: request.method, path: request.path, status, stacks: stacksOf(error) },
-        'request failed',
-      );
-    }
-    if (!response.headersSent) response.status(status).json(body);
-  };
-}
+export const handleError: ErrorRequestHandler = (error: unknown, _request, response, _next) => {
+  if (response.headersSent) return;
+  const { body, retryAfterSeconds } = toApiError(error);
+  const { code } = body.error;
+  const status = ERROR_STATUS[code];
+  // `observeRequests` adds this to the request's log line.
+  response.locals.error = { code, stacks: status >= 500 ? getStackTraces(error) : undefined };
+  if (retryAfterSeconds) response.setHeader('Retry-After', retryAfterSeconds);
+  response.status(status).json(body);
+};

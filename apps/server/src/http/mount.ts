@@ -4,10 +4,10 @@ import express, { type Express, type Request, type RequestHandler } from 'expres
 import * as v from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '../db/connection.ts';
 import { ApiError } from './api-error.ts';
-import { PreparedReply } from './prepared-reply.ts';
-import type { Authenticate, Route } from './route.ts';
+import { MIN_BYTES_TO_COMPRESS, PreparedReply } from './prepared-reply.ts';
+import type { Authenticate, Deadline, Route } from './route.ts';
 
-const MAX_BODY = '64kb';
+const MAX_BODY_BYTES = 64 * 1024;
 
 function parseRequest(endpoint: Endpoint, request: Request): Record<string, unknown> {
   const parts: Record<string, unknown> = {};
@@ -25,30 +25,40 @@ function parseRequest(endpoint: Endpoint, request: Request): Record<string, unkn
   return parts;
 }
 
-function handler(route: Route, authenticate: Authenticate): RequestHandler {
+/** `express.json` reads an oversized body to its end before it rejects it. */
+const rejectOversizedBody: RequestHandler = (request, _response, next) => {
+  const isOversized = Number(request.headers['content-length']) > MAX_BODY_BYTES;
+  next(isOversized ? new ApiError('too_large', { field: 'body' }) : undefined);
+};
+
+function createHandler(route: Route, authenticate: Authenticate): RequestHandler {
   const { endpoint } = route;
   return async (request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
-    // The database's own limits add up, so the request as a whole has one too.
-    const deadline = new AbortController();
+    // The pool, statement and transaction timeouts add up, so the request has its own.
+    let timeoutError: ApiError | undefined;
     const timer = setTimeout(() => {
-      deadline.abort(new ApiError('unavailable'));
-      next(deadline.signal.reason);
+      timeoutError = new ApiError('unavailable');
+      next(timeoutError);
     }, REQUEST_TIMEOUT_MS);
+    const deadline: Deadline = {
+      throwIfAborted() {
+        if (timeoutError) throw timeoutError;
+      },
+    };
 
     try {
-      const caller =
-        endpoint.access === 'user' ? await authenticate(request.headers.authorization) : undefined;
-      const parts = parseRequest(endpoint, request);
-      const reply = await route.handle({ ...parts, caller, deadline: deadline.signal, request });
+      const caller = await authenticate(endpoint, request);
+      const { params, query, body } = parseRequest(endpoint, request);
+      const reply = await route.handle({ params, query, body, caller, deadline, request });
       clearTimeout(timer);
-      if (response.headersSent) return;
+      if (timeoutError) return;
       if (reply instanceof PreparedReply) await reply.send(request, response);
       else if (endpoint.response) response.json(reply);
       else response.status(204).end();
     } catch (error) {
       clearTimeout(timer);
-      if (!response.headersSent) next(error);
+      if (!timeoutError) next(error);
     }
   };
 }
@@ -56,7 +66,7 @@ function handler(route: Route, authenticate: Authenticate): RequestHandler {
 export function mount(app: Express, route: Route, authenticate: Authenticate): void {
   const { method, path, body, conditional } = route.endpoint;
   const middleware: RequestHandler[] = [];
-  if (body) middleware.push(express.json({ limit: MAX_BODY }));
-  if (!conditional) middleware.push(compression({ threshold: '8kb' }));
-  app[method](path, ...middleware, handler(route, authenticate));
+  if (body) middleware.push(rejectOversizedBody, express.json({ limit: MAX_BODY_BYTES }));
+  if (!conditional) middleware.push(compression({ threshold: MIN_BYTES_TO_COMPRESS }));
+  app[method](path, ...middleware, createHandler(route, authenticate));
 }

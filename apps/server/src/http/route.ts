@@ -9,7 +9,8 @@ export interface Caller {
   timeZone: string;
 }
 
-export type Authenticate = (authorization: string | undefined) => Promise<Caller>;
+/** Checks the bearer token and the rate limit. Returns the caller of a `user` endpoint. */
+export type Authenticate = (endpoint: Endpoint, request: Request) => Promise<Caller | undefined>;
 
 /** Call `throwIfAborted` as a transaction's last line, so that nothing commits after a 503. */
 export type Deadline = Pick<AbortSignal, 'throwIfAborted'>;

@@ -73,6 +73,24 @@ describe('a session', () => {
     });
   });
 
+  test('ends after 90 idle days', async () => {
+    const { tokens } = await api.signIn();
+    api.clock.advance({ days: 90 });
+
+    await expect(refresh(tokens)).rejects.toMatchObject({ code: 'session_ended' });
+  });
+
+  test("is evicted, if least recently used, by its user's 21st session", async () => {
+    const devices = [];
+    for (let count = 0; count < 21; count++) {
+      devices.push(await api.signIn({ googleSub: 'many devices' }));
+      api.clock.advance({ seconds: 1 });
+    }
+
+    await expect(devices[0].call(getAccount)).rejects.toMatchObject({ status: 401 });
+    expect((await devices[1].call(getAccount)).id).toBe(devices[0].id);
+  });
+
   test('survives two refreshes that race', async () => {
     const { tokens } = await api.signIn();
     const [first, second] = await Promise.all([refresh(tokens), refresh(tokens)]);

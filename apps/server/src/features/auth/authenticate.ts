@@ -1,55 +1,55 @@
-import { LRUCache } from 'lru-cache';
-import { createCache } from '../../db/cache.ts';
-import type { Database } from '../../db/database.ts';
+import type { Endpoint } from '@fmp/contract/endpoint';
+import { notifyFromApple, notifyFromGoogle } from '@fmp/contract/entitlements';
+import { getHealth, getReadiness } from '@fmp/contract/health';
+import { verifyReward } from '@fmp/contract/rewards';
+import type { Request } from 'express';
 import { ApiError } from '../../http/api-error.ts';
-import type { Authenticate } from '../../http/route.ts';
+import { createRateLimiter, type RateLimits } from '../../http/rate-limit.ts';
+import type { Authenticate, Caller } from '../../http/route.ts';
 import type { Services } from '../../services.ts';
-import { currentPlan, type Grant } from '../account/plan.ts';
-import { type Claims, createTokenSigner } from './tokens.ts';
+import { createCallerResolver } from './callers.ts';
+import { createTokenSigner } from './tokens.ts';
 
-const USERS_KEPT = 100_000;
+/**
+ * A rejected probe would take the process out of service, and a rejected callback could lose a
+ * reward or a renewal. A forged callback costs one signature check and no query.
+ */
+const RATE_LIMIT_EXEMPT = new Set<Endpoint>([
+  getHealth,
+  getReadiness,
+  verifyReward,
+  notifyFromGoogle,
+  notifyFromApple,
+]);
 
-interface Standing {
-  timeZone: string;
-  sessions: { id: string }[];
-  entitlements: Grant[];
-}
-
-function readStanding(db: Database, id: string): Promise<Standing | null> {
-  return db.orm.public.User.select('timeZone')
-    .include('sessions', (sessions) => sessions.select('id'))
-    .include('entitlements', (entitlements) => entitlements.select('tier', 'source', 'expiresAt'))
-    .first({ id });
-}
-
-/** Checks a bearer token and that its session still stands, without a query for a known caller. */
+/** Signed-in users never count against their IP address, so its other users cannot lock them out. */
 export function createAuthenticator(
   services: Pick<Services, 'db' | 'changes' | 'clock' | 'tokenSecret'>,
+  { perUser, perAddress }: RateLimits,
 ): Authenticate {
-  const { db, changes, clock } = services;
   const signer = createTokenSigner(services);
-  const verified = new LRUCache<string, Claims>({ max: USERS_KEPT });
-  const standings = createCache<Standing | null>(changes, { max: USERS_KEPT, keyedBy: 'user' });
+  const resolveCaller = createCallerResolver(services, signer);
+  const userLimiter = createRateLimiter(perUser);
+  const addressLimiter = createRateLimiter(perAddress);
 
-  async function verify(authorization: string): Promise<Claims | null> {
-    const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
-    const claims = token ? await signer.verify(token, 'access') : null;
-    if (claims) verified.set(authorization, claims);
-    return claims;
+  async function authenticateUser(request: Request): Promise<Caller> {
+    const caller = await resolveCaller(request.headers.authorization);
+    if (!caller) throw new ApiError('unauthorized');
+    await userLimiter.consume(caller.userId);
+    return caller;
   }
 
-  return async (authorization = '') => {
-    const now = clock.now();
-    const claims = verified.get(authorization) ?? (await verify(authorization));
-    if (!claims || claims.expiresAt <= now.getTime()) throw new ApiError('unauthorized');
+  async function limitPublicRequest(request: Request): Promise<void> {
+    const token: unknown = request.body?.refreshToken;
+    const claims = typeof token === 'string' ? await signer.verify(token, 'refresh') : null;
+    // Keyed by session, so that a revoked session's token cannot exhaust its user's limit.
+    if (claims) await userLimiter.consume(claims.sessionId);
+    else await addressLimiter.consume(request.ip ?? '');
+  }
 
-    const { userId, sessionId } = claims;
-    const standing = await standings(userId, () => readStanding(db, userId));
-    if (!standing?.sessions.some(({ id }) => id === sessionId)) throw new ApiError('unauthorized');
-    return {
-      userId,
-      timeZone: standing.timeZone,
-      plan: currentPlan(standing.entitlements, now).id,
-    };
+  return async (endpoint, request) => {
+    if (endpoint.access === 'user') return authenticateUser(request);
+    if (!RATE_LIMIT_EXEMPT.has(endpoint)) await limitPublicRequest(request);
+    return undefined;
   };
 }

@@ -11,7 +11,7 @@ export function authRoutes(
 ): Route[] {
   const signer = createTokenSigner(services);
 
-  async function claimsOf(refreshToken: string): Promise<Claims> {
+  async function verifyRefreshToken(refreshToken: string): Promise<Claims> {
     const claims = await signer.verify(refreshToken, 'refresh');
     if (!claims) throw new ApiError('session_ended');
     return claims;
@@ -24,9 +24,11 @@ export function authRoutes(
       return signer.issue(await signIn(services, { ...body, googleSub }));
     }),
     route(refreshSession, async ({ body, deadline }) => {
-      const claims = await claimsOf(body.refreshToken);
+      const claims = await verifyRefreshToken(body.refreshToken);
       return signer.issue(await rotateSession(services, claims, deadline));
     }),
-    route(signOut, async ({ body }) => endSession(services, await claimsOf(body.refreshToken))),
+    route(signOut, async ({ body }) =>
+      endSession(services, await verifyRefreshToken(body.refreshToken)),
+    ),
   ];
 }

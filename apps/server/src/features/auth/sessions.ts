@@ -6,6 +6,7 @@ import type { Deadline } from '../../http/route.ts';
 import type { Services } from '../../services.ts';
 import type { Claims } from './tokens.ts';
 
+const MAX_SESSIONS = 20;
 const IDLE_LIFETIME_MS = 90 * 24 * 3_600_000;
 /** A refresh whose reply was lost may be repeated for this long without counting as theft. */
 const RETRY_GRACE_MS = 2 * 60_000;
@@ -14,8 +15,16 @@ function usedAt(now: Date): Pick<Row<'Session'>, 'rotatedAt' | 'expiresAt'> {
   return { rotatedAt: now, expiresAt: new Date(now.getTime() + IDLE_LIFETIME_MS) };
 }
 
-export function startSession(q: Queries, userId: string, now: Date): Promise<Row<'Session'>> {
-  return q.orm.public.Session.create({ id: randomUUID(), userId, generation: 1, ...usedAt(now) });
+/** Call it inside `changeUser`: it deletes the least recently used sessions above `MAX_SESSIONS`. */
+export async function startSession(q: Queries, userId: string, now: Date): Promise<Row<'Session'>> {
+  const { Session } = q.orm.public;
+  const excessSessions = await Session.select('id')
+    .where({ userId })
+    .orderBy((session) => session.rotatedAt.desc())
+    .offset(MAX_SESSIONS - 1)
+    .all();
+  for (const session of excessSessions) await Session.where(session).deleteAndCount();
+  return Session.create({ id: randomUUID(), userId, generation: 1, ...usedAt(now) });
 }
 
 export async function endSession(

@@ -1,10 +1,10 @@
-import { createSecretKey } from 'node:crypto';
 import type { Tokens } from '@fmp/contract/auth';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Row } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 
 const ACCESS_LIFETIME_MS = 15 * 60_000;
+const HS256 = { name: 'HMAC', hash: 'SHA-256' };
 
 type Use = 'access' | 'refresh';
 
@@ -17,7 +17,7 @@ export interface Claims {
 
 export interface TokenSigner {
   issue(session: Row<'Session'>): Promise<Tokens>;
-  /** Null for a token that is forged, expired or meant for the other use. */
+  /** Null if `token` is forged, expired or issued for another `use`. */
   verify(token: string, use: Use): Promise<Claims | null>;
 }
 
@@ -25,15 +25,18 @@ export function createTokenSigner({
   tokenSecret,
   clock,
 }: Pick<Services, 'tokenSecret' | 'clock'>): TokenSigner {
-  const key = createSecretKey(tokenSecret, 'utf8');
+  const key = crypto.subtle.importKey('raw', Buffer.from(tokenSecret), HS256, false, [
+    'sign',
+    'verify',
+  ]);
 
-  function sign(session: Row<'Session'>, use: Use, expiresAt: Date): Promise<string> {
+  async function sign(session: Row<'Session'>, use: Use, expiresAt: Date): Promise<string> {
     return new SignJWT({ sid: session.id, gen: session.generation })
       .setProtectedHeader({ alg: 'HS256' })
       .setSubject(session.userId)
       .setAudience(use)
       .setExpirationTime(expiresAt)
-      .sign(key);
+      .sign(await key);
   }
 
   return {
@@ -49,7 +52,7 @@ export function createTokenSigner({
       try {
         const { payload } = await jwtVerify<{ sub: string; sid: string; gen: number; exp: number }>(
           token,
-          key,
+          await key,
           { algorithms: ['HS256'], audience: use, currentDate: clock.now() },
         );
         return {

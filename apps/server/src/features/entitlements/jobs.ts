@@ -1,6 +1,6 @@
 import PQueue from 'p-queue';
 import type { Row } from '../../db/database.ts';
-import { stacksOf } from '../../http/error-handler.ts';
+import { getStackTraces } from '../../http/error-handler.ts';
 import type { Job } from '../../job.ts';
 import { type StoreServices, syncPurchase } from './sync.ts';
 import { RETRY_MS } from './terms.ts';
@@ -11,7 +11,7 @@ const CHECKS_AT_ONCE = 5;
 async function check(services: StoreServices, due: Row<'Entitlement'>): Promise<void> {
   const { store, purchaseId, checkedAt, expiresAt } = due;
   const answer = await syncPurchase(services, due).catch((error: unknown) => {
-    services.log.warn({ store, stacks: stacksOf(error) }, 'renewal check failed');
+    services.log.warn({ store, stacks: getStackTraces(error) }, 'renewal check failed');
   });
   if (answer) return;
 

@@ -1,7 +1,7 @@
 import { givesAccess, type StoreId, type SubscriptionState } from '@fmp/contract/entitlements';
 import type { Row } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { stacksOf } from '../../http/error-handler.ts';
+import { getStackTraces } from '../../http/error-handler.ts';
 import type { Store } from '../../ports/store.ts';
 import type { Services } from '../../services.ts';
 import { changeUser } from '../account/locked-user.ts';
@@ -43,7 +43,7 @@ export async function syncPurchase(
 
   if (givesAccess(subscription.state)) {
     await subscription.acknowledge?.().catch((error: unknown) => {
-      log.warn({ store, stacks: stacksOf(error) }, 'purchase not acknowledged yet');
+      log.warn({ store, stacks: getStackTraces(error) }, 'purchase not acknowledged yet');
     });
   }
   return state;

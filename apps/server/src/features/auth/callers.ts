@@ -1,0 +1,56 @@
+import { LRUCache } from 'lru-cache';
+import { createCache } from '../../db/cache.ts';
+import type { Database } from '../../db/database.ts';
+import type { Caller } from '../../http/route.ts';
+import type { UserServices } from '../account/locked-user.ts';
+import { currentPlan, type Grant } from '../account/plan.ts';
+import type { Claims, TokenSigner } from './tokens.ts';
+
+const MAX_CACHED_USERS = 100_000;
+
+interface UserAccess {
+  timeZone: string;
+  sessions: { id: string }[];
+  entitlements: Grant[];
+}
+
+function readUserAccess(db: Database, id: string): Promise<UserAccess | null> {
+  return db.orm.public.User.select('timeZone')
+    .include('sessions', (sessions) => sessions.select('id'))
+    .include('entitlements', (entitlements) => entitlements.select('tier', 'source', 'expiresAt'))
+    .first({ id });
+}
+
+/**
+ * Resolves an Authorization header to its user, or to null if the token or its session is invalid.
+ * A repeated header costs neither a signature check nor a query.
+ */
+export function createCallerResolver(
+  { db, changes, clock }: UserServices,
+  signer: TokenSigner,
+): (authorization?: string) => Promise<Caller | null> {
+  const claimsByHeader = new LRUCache<string, Claims>({ max: MAX_CACHED_USERS });
+  const accessCache = createCache<UserAccess | null>(changes, {
+    max: MAX_CACHED_USERS,
+    keyedBy: 'user',
+  });
+
+  async function verifyHeader(authorization: string): Promise<Claims | null> {
+    const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
+    const claims = token ? await signer.verify(token, 'access') : null;
+    if (claims) claimsByHeader.set(authorization, claims);
+    return claims;
+  }
+
+  return async (authorization = '') => {
+    const claims = claimsByHeader.get(authorization) ?? (await verifyHeader(authorization));
+    const now = clock.now();
+    // Cached claims can outlive their token.
+    if (!claims || claims.expiresAt <= now.getTime()) return null;
+
+    const { userId, sessionId } = claims;
+    const access = await accessCache(userId, () => readUserAccess(db, userId));
+    if (!access?.sessions.some(({ id }) => id === sessionId)) return null;
+    return { userId, timeZone: access.timeZone, plan: currentPlan(access.entitlements, now).id };
+  };
+}
