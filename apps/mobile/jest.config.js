@@ -9,6 +9,6 @@ module.exports = {
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@wuba|@formatjs|echarts|zrender))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|@wuba|echarts|zrender))',
   ],
 };

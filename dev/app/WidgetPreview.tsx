@@ -1,72 +1,72 @@
 import { displayName } from '@fmp/mobile/app.json';
-import type { WidgetRow, WidgetSnapshot } from '@fmp/mobile/src/ports/widget';
+import type { WidgetPalette, WidgetRow } from '@fmp/mobile/src/ports/widget';
 import { useNow } from '@fmp/mobile/src/ui/use-now';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
 import { openLink } from './links';
 import { useWidgetSnapshot } from './widget';
 
-type Colours = WidgetSnapshot['colours']['light'];
-
-function Row({ row, colours }: { row: WidgetRow; colours: Colours }): ReactElement {
-  const figure = { color: colours[row.tone] };
-  const team = [styles.team, { color: colours.text }];
+function Row({ row, palette }: { row: WidgetRow; palette: WidgetPalette }): ReactElement {
+  const scoreStyle = { color: palette[row.scoreColor] };
+  const teamStyle = [styles.team, { color: palette.text }];
   return (
     <Pressable
       role="link"
-      aria-label={row.spoken}
+      aria-label={row.accessibilityLabel}
       onPress={() => openLink(row.url)}
       style={styles.row}
     >
-      <Text style={[styles.clock, figure]}>{row.clock}</Text>
-      <Text numberOfLines={1} style={[team, styles.home]}>
+      <Text style={[styles.clock, scoreStyle]}>{row.clock}</Text>
+      <Text numberOfLines={1} style={[teamStyle, styles.home]}>
         {row.home}
       </Text>
-      <Text style={[styles.score, figure]}>{row.score}</Text>
-      <Text numberOfLines={1} style={team}>
+      <Text style={[styles.score, scoreStyle]}>{row.score}</Text>
+      <Text numberOfLines={1} style={teamStyle}>
         {row.away}
       </Text>
     </Pressable>
   );
 }
 
-function Face(): ReactElement {
+function CurrentEntry(): ReactElement {
   const snapshot = useWidgetSnapshot();
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const now = useNow(1000);
-  const face = snapshot?.faces.filter(({ from }) => from <= now).at(-1);
-  if (!snapshot || !face) {
+  const entry = snapshot?.timeline.filter(({ startsAt }) => startsAt <= now).at(-1);
+  if (!snapshot || !entry) {
     return (
-      <View style={[styles.widget, styles.blank]}>
+      <View style={[styles.widget, styles.placeholder]}>
         <Text style={[styles.title, styles.name]}>{displayName}</Text>
       </View>
     );
   }
 
-  const colours = snapshot.colours[scheme];
+  const palette = snapshot.palettes[scheme];
   return (
-    <View style={[styles.widget, { backgroundColor: colours.surface }]}>
+    <View style={[styles.widget, { backgroundColor: palette.surface }]}>
       <View style={styles.row}>
-        <Text style={[styles.title, { color: colours.primary }]}>{face.title}</Text>
-        <Text style={[styles.note, { color: colours[face.noteTone] }]}>{face.note}</Text>
+        <Text style={[styles.title, { color: palette.primary }]}>{entry.title}</Text>
+        <Text style={[styles.caption, { color: palette[entry.captionColor] }]}>
+          {entry.caption}
+        </Text>
       </View>
-      {face.rows.map((row) => (
-        <Row key={row.url} row={row} colours={colours} />
+      {entry.rows.map((row) => (
+        <Row key={row.url} row={row} palette={palette} />
       ))}
-      {face.rows.length === 0 && (
-        <Pressable role="link" onPress={() => face.url && openLink(face.url)}>
-          <Text style={[styles.message, { color: colours.muted }]}>{face.message}</Text>
+      {entry.rows.length === 0 && (
+        <Pressable role="link" onPress={() => entry.url && openLink(entry.url)}>
+          <Text style={[styles.message, { color: palette.muted }]}>{entry.emptyMessage}</Text>
         </Pressable>
       )}
     </View>
   );
 }
 
-/** Plays a home screen, and draws the stand-in's snapshot as the two real widgets do. */
+/** Renders the stand-in's snapshot with the layout of the Android and iOS widgets. */
 export function WidgetPreview(): ReactElement {
   return (
     <View role="complementary" aria-label="Widget preview" style={styles.homeScreen}>
-      <Face />
+      <CurrentEntry />
     </View>
   );
 }
@@ -74,11 +74,11 @@ export function WidgetPreview(): ReactElement {
 const styles = StyleSheet.create({
   homeScreen: { padding: 20, backgroundColor: '#44546A' },
   widget: { width: 338, minHeight: 158, padding: 14, paddingTop: 8, borderRadius: 22 },
-  blank: { alignItems: 'center', justifyContent: 'center', backgroundColor: '#0B6E4F' },
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: '#0B6E4F' },
   name: { color: '#FFFFFF' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 28 },
   title: { fontSize: 14, fontWeight: '700' },
-  note: { flex: 1, fontSize: 11, textAlign: 'right' },
+  caption: { flex: 1, fontSize: 11, textAlign: 'right' },
   clock: { width: 40, fontSize: 11 },
   team: { flex: 1, fontSize: 13 },
   home: { textAlign: 'right' },

@@ -1,14 +1,7 @@
-import { DeviceEventEmitter, TurboModuleRegistry } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { mockNativeModule } from '../../test/native-module';
 
-// The library's own JavaScript runs, with its checks. Only its native side is played here.
-const native = new Proxy({}, { get: (methods, name) => (methods[name] ??= jest.fn()) });
-native.getConstants.mockReturnValue({});
-const { getEnforcing } = TurboModuleRegistry;
-jest
-  .spyOn(TurboModuleRegistry, 'getEnforcing')
-  .mockImplementation((name) =>
-    /^RN(App|GoogleMobileAds)/.test(name) ? native : getEnforcing(name),
-  );
+const nativeModule = mockNativeModule(/^RN(App|GoogleMobileAds)/);
 const ads = require('./admob').adMob('ca-app-pub-1/2');
 
 const viewer = { userId: 'user', ticketId: 'ticket' };
@@ -31,20 +24,20 @@ const emitting =
 const show = () => ads.show(viewer, () => true);
 
 beforeEach(() => {
-  for (const method of Object.values(native)) method.mockReset();
-  native.loadAndShowConsentFormIfRequired.mockResolvedValue({ canRequestAds: true });
-  native.rewardedLoad.mockImplementation(emitting(LOADED));
-  native.rewardedShow.mockImplementation(emitting(EARNED, CLOSED));
+  for (const method of Object.values(nativeModule)) method.mockReset();
+  nativeModule.loadAndShowConsentFormIfRequired.mockResolvedValue({ canRequestAds: true });
+  nativeModule.rewardedLoad.mockImplementation(emitting(LOADED));
+  nativeModule.rewardedShow.mockImplementation(emitting(EARNED, CLOSED));
 });
 afterEach(() => jest.useRealTimers());
 
 test("a watched video carries the user and ticket for AdMob's callback, and is then released", async () => {
   expect(await show()).toBe('watched');
 
-  const [, adUnitId, options] = native.rewardedLoad.mock.lastCall;
+  const [, adUnitId, options] = nativeModule.rewardedLoad.mock.lastCall;
   expect(adUnitId).toBe('ca-app-pub-1/2');
   expect(options.serverSideVerificationOptions).toEqual({ userId: 'user', customData: 'ticket' });
-  expect(native.rewardedDestroy).toHaveBeenCalledTimes(1);
+  expect(nativeModule.rewardedDestroy).toHaveBeenCalledTimes(1);
 });
 
 test.each([
@@ -53,14 +46,14 @@ test.each([
   ['fails while playing', 'noVideo', 'rewardedShow', emitting(FAILED)],
   ['cannot be shown', 'noVideo', 'rewardedShow', () => Promise.reject(new Error('No activity'))],
 ])('a video that %s ends as %s', async (_, outcome, step, behaviour) => {
-  native[step].mockImplementation(behaviour);
+  nativeModule[step].mockImplementation(behaviour);
 
   expect(await show()).toBe(outcome);
 });
 
 test('a video that never loads is given up', async () => {
   jest.useFakeTimers();
-  native.rewardedLoad.mockImplementation(emitting());
+  nativeModule.rewardedLoad.mockImplementation(emitting());
 
   const outcome = show();
   await jest.advanceTimersByTimeAsync(30_000);
@@ -70,19 +63,19 @@ test('a video that never loads is given up', async () => {
 
 test('a video that loads after the user has moved on is not played', async () => {
   expect(await ads.show(viewer, () => false)).toBe('skipped');
-  expect(native.rewardedShow).not.toHaveBeenCalled();
+  expect(nativeModule.rewardedShow).not.toHaveBeenCalled();
 });
 
 test('without consent, the ads library is not even started', async () => {
-  native.loadAndShowConsentFormIfRequired.mockResolvedValue({ canRequestAds: false });
+  nativeModule.loadAndShowConsentFormIfRequired.mockResolvedValue({ canRequestAds: false });
 
   expect(await show()).toBe('noConsent');
-  expect(native.initialize).not.toHaveBeenCalled();
+  expect(nativeModule.initialize).not.toHaveBeenCalled();
 });
 
 test('earlier consent counts when the form cannot be fetched', async () => {
-  native.requestInfoUpdate.mockRejectedValue(new Error('No network'));
-  native.getConsentInfo.mockResolvedValue({ canRequestAds: true });
+  nativeModule.requestInfoUpdate.mockRejectedValue(new Error('No network'));
+  nativeModule.getConsentInfo.mockResolvedValue({ canRequestAds: true });
 
   expect(await show()).toBe('watched');
 });
@@ -93,9 +86,9 @@ test.each([
 ])(
   'privacy choices that are %s show in Settings: %s',
   async (privacyOptionsRequirementStatus, shown) => {
-    native.requestInfoUpdate.mockResolvedValue({ privacyOptionsRequirementStatus });
+    nativeModule.requestInfoUpdate.mockResolvedValue({ privacyOptionsRequirementStatus });
 
     expect(await ads.hasPrivacyChoices()).toBe(shown);
-    expect(native.initialize).not.toHaveBeenCalled();
+    expect(nativeModule.initialize).not.toHaveBeenCalled();
   },
 );

@@ -11,7 +11,7 @@ export function googleSignIn(clientIds: { webClientId: string; iosClientId: stri
       const response = await GoogleSignin.signIn();
       if (response.type === 'cancelled') return null;
       if (!response.data.idToken)
-        throw new Error('Google gave no ID token: check the web client id');
+        throw new Error('Google returned no ID token: check webClientId in app.json');
       return response.data.idToken;
     },
   };

@@ -17,7 +17,7 @@ export const keychain: TokenStore = {
     // A session belongs to one device, so it stays out of backups.
     const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
     const saved = await setGenericPassword(service, secret, { service, accessible });
-    if (!saved) throw new Error('The key store refused the session');
+    if (!saved) throw new Error(`setGenericPassword returned false for service "${service}"`);
   },
   async clear() {
     await resetGenericPassword({ service });

@@ -1,8 +1,2 @@
-// Hermes has no Intl.PluralRules, and without it i18next quietly applies English rules to all.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
-import '@formatjs/intl-pluralrules/locale-data/fr.js';
-import '@formatjs/intl-pluralrules/locale-data/it.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
-import '@formatjs/intl-pluralrules/locale-data/tr.js';
+// Hermes has no Intl.PluralRules. Without it, i18next applies English rules to every language.
+import 'intl-pluralrules';

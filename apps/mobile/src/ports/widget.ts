@@ -1,43 +1,47 @@
-export type WidgetTone = 'surface' | 'text' | 'muted' | 'primary' | 'live' | 'drawn';
+export type WidgetColorName = 'surface' | 'text' | 'muted' | 'primary' | 'live' | 'warning';
+
+/** Colors as #RRGGBB. */
+export type WidgetPalette = Record<WidgetColorName, string>;
 
 export interface WidgetRow {
+  /** The minute or status of a started match, or the date of an upcoming one. */
   clock: string;
   home: string;
   /** The kick-off time until there is a score. */
   score: string;
   away: string;
-  /** Of the clock and the score. */
-  tone: WidgetTone;
-  spoken: string;
+  /** Applies to `clock` and `score`. */
+  scoreColor: WidgetColorName;
+  accessibilityLabel: string;
   url: string;
 }
 
-export interface WidgetFace {
-  /** When it replaces the face before it, in milliseconds since the epoch. */
-  from: number;
+export interface WidgetEntry {
+  /** When it replaces the previous entry, in milliseconds since the epoch. */
+  startsAt: number;
   title: string;
-  note: string;
-  noteTone: WidgetTone;
+  /** States when the scores were last updated. */
+  caption: string;
+  captionColor: WidgetColorName;
   rows: WidgetRow[];
-  /** Shown when there are no rows. */
-  message: string;
-  /** Where a tap outside the rows leads. Without one, it just opens the app. */
+  /** Shown when `rows` is empty. */
+  emptyMessage: string;
+  /** The deep link for a tap outside the rows. Without it, the tap only opens the app. */
   url?: string;
 }
 
 /**
- * All that the widget will show until the app next runs, so that native code decides and words
- * nothing. TrackedWidget.kt and Snapshot.swift read it as JSON.
+ * Everything the widget shows until the app next runs, already translated, so that native code only
+ * renders it. WidgetSnapshot.kt and WidgetSnapshot.swift decode it from JSON.
  */
 export interface WidgetSnapshot {
-  /** As #RRGGBB. */
-  colours: Record<'light' | 'dark', Record<WidgetTone, string>>;
-  /** In order of time. The first is from 0. */
-  faces: WidgetFace[];
+  palettes: Record<'light' | 'dark', WidgetPalette>;
+  /** Sorted by `startsAt`, which is 0 in the first entry. */
+  timeline: WidgetEntry[];
 }
 
 export interface Widget {
   show(snapshot: WidgetSnapshot): void;
-  /** Leaves only the app's name. */
+  /** Deletes the snapshot. The widget then shows only the app's name. */
   clear(): void;
 }

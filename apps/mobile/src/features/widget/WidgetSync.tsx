@@ -6,9 +6,9 @@ import { useServices } from '../../ports/services';
 import { useAccount, usePlan } from '../account/use-account';
 import { useMatchWords } from '../matches/use-match-words';
 import { useTracked } from '../tracking/use-tracked';
-import { snapshotOf } from './snapshot';
+import { createSnapshot } from './snapshot';
 
-/** Hands the widget a new snapshot after every poll, and on a change of plan or language. */
+/** Sends the widget a new snapshot after each poll, and when the plan or language changes. */
 export function WidgetSync(): null {
   const { widget } = useServices();
   const { userId } = useSession();
@@ -20,11 +20,11 @@ export function WidgetSync(): null {
   const { data: tracked, dataUpdatedAt } = useTracked();
 
   useEffect(() => {
-    // An effect still pending at sign-out must not put the matches back.
+    // An effect still pending at sign-out must not restore the cleared snapshot.
     if (!tracked || planEndsAt === undefined || !userId()) return;
     const { matches, staleSince } = tracked;
-    const asOf = staleSince ? Date.parse(staleSince) : dataUpdatedAt;
-    widget.show(snapshotOf({ plan, planEndsAt, matches, asOf }, { t, format, words }));
+    const updatedAt = staleSince ? Date.parse(staleSince) : dataUpdatedAt;
+    widget.show(createSnapshot({ plan, planEndsAt, matches, updatedAt }, { t, format, words }));
   }, [widget, userId, plan, planEndsAt, tracked, dataUpdatedAt, t, format, words]);
   useOnSignOut(() => widget.clear());
 

@@ -3,103 +3,116 @@ import { PLANS, type PlanId } from '@fmp/contract/plans';
 import type { TFunction } from 'i18next';
 import { matchLink, PLANS_LINK } from '../../app/deep-links';
 import type { Format } from '../../i18n/format';
-import type { WidgetFace, WidgetRow, WidgetSnapshot, WidgetTone } from '../../ports/widget';
+import type { WidgetEntry, WidgetPalette, WidgetRow, WidgetSnapshot } from '../../ports/widget';
 import { darkTheme, lightTheme, type Palette } from '../../ui/theme';
 import type { MatchWords } from '../matches/use-match-words';
 
-const FRESH_MS = 5 * 60_000;
+const STALE_AFTER_MS = 5 * 60_000;
 
-interface Facts {
+interface WidgetData {
   plan: PlanId;
   planEndsAt: string | null;
   matches: Match[];
-  /** When the scores were last known to be right. */
-  asOf: number;
+  /** When `matches` was last known to be current, in milliseconds since the epoch. */
+  updatedAt: number;
 }
 
-interface Wording {
+interface Localization {
   t: TFunction<'widget'>;
   format: Format;
   words: MatchWords;
 }
 
-function tonesOf(palette: Palette): Record<WidgetTone, string> {
-  const { surface, text, muted, primary, live, drawn } = palette;
-  return { surface, text, muted, primary, live, drawn };
+function toWidgetPalette({ surface, text, muted, primary, live, drawn }: Palette): WidgetPalette {
+  return { surface, text, muted, primary, live, warning: drawn };
 }
 
-const colours = { light: tonesOf(lightTheme.colors), dark: tonesOf(darkTheme.colors) };
+const palettes = {
+  light: toWidgetPalette(lightTheme.colors),
+  dark: toWidgetPalette(darkTheme.colors),
+};
 
 const isUpcoming = (match: Match): boolean => match.status === 'scheduled';
-const canChange = (match: Match): boolean => isInPlay(match) || isUpcoming(match);
+const canScoreChange = (match: Match): boolean => isInPlay(match) || isUpcoming(match);
 
-/** A small widget has room for only the first few. */
-function liveFirst(matches: Match[]): Match[] {
-  const rest = matches.filter((match) => !canChange(match));
-  return [...matches.filter(isInPlay), ...matches.filter(isUpcoming), ...rest];
+/** Live matches come first, then upcoming ones, because a small widget shows only the first rows. */
+function sortByStatus(matches: Match[]): Match[] {
+  const endedMatches = matches.filter((match) => !canScoreChange(match));
+  return [...matches.filter(isInPlay), ...matches.filter(isUpcoming), ...endedMatches];
 }
 
-/** When a score may first differ from the one shown. It is Infinity if none can. */
-function staleAt({ matches, asOf }: Facts): number {
-  const kickoffs = matches.filter(canChange).map((match) => Date.parse(match.kickoffAt));
-  return Math.max(asOf + FRESH_MS, Math.min(...kickoffs));
+/** Returns when a displayed score may first be out of date, or Infinity if none can change. */
+function getStaleTime({ matches, updatedAt }: WidgetData): number {
+  const kickoffTimes = matches.filter(canScoreChange).map((match) => Date.parse(match.kickoffAt));
+  return Math.max(updatedAt + STALE_AFTER_MS, Math.min(...kickoffTimes));
 }
 
-function rowOf(match: Match, inPlayTone: WidgetTone, { format, words }: Wording): WidgetRow {
-  const row: WidgetRow = {
-    clock: words.clock(match),
-    home: match.home.name,
-    score: match.score.now ? format.score(match.score.now) : '–',
-    away: match.away.name,
-    tone: isInPlay(match) ? inPlayTone : 'text',
-    spoken: words.spoken(match),
-    url: matchLink(match.id),
-  };
-  const { shootOut } = match.score;
-  if (shootOut) return { ...row, score: `${row.score} (${format.score(shootOut)})` };
-  if (!isUpcoming(match)) return row;
+function formatScore({ score }: Match, format: Format): string {
+  const goals = score.now ? format.score(score.now) : '–';
+  return score.shootOut ? `${goals} (${format.score(score.shootOut)})` : goals;
+}
+
+function createRow(match: Match, { format, words }: Localization): WidgetRow {
+  const sharedFields = { home: match.home.name, away: match.away.name, url: matchLink(match.id) };
+  if (isUpcoming(match)) {
+    return {
+      ...sharedFields,
+      clock: format.date(match.kickoffAt, { day: '2-digit', month: '2-digit' }),
+      score: words.clock(match),
+      scoreColor: 'text',
+      accessibilityLabel: `${words.spoken(match)}, ${format.date(match.kickoffAt)}`,
+    };
+  }
   return {
-    ...row,
-    clock: format.date(match.kickoffAt, { day: '2-digit', month: '2-digit' }),
-    score: row.clock,
-    spoken: `${row.spoken}, ${format.date(match.kickoffAt)}`,
+    ...sharedFields,
+    clock: words.clock(match),
+    score: formatScore(match, format),
+    scoreColor: isInPlay(match) ? 'live' : 'text',
+    accessibilityLabel: words.spoken(match),
   };
 }
 
-/** Days are given as dates, never as "today": the widget may show them long after. */
-export function snapshotOf(facts: Facts, wording: Wording): WidgetSnapshot {
-  const { plan, planEndsAt, asOf } = facts;
-  const { t, format } = wording;
-  const empty: WidgetFace = {
-    from: 0,
+function muteLiveScore(row: WidgetRow): WidgetRow {
+  return row.scoreColor === 'live' ? { ...row, scoreColor: 'muted' } : row;
+}
+
+/** Dates are absolute, never "today", because the widget may still show them days later. */
+export function createSnapshot(data: WidgetData, localization: Localization): WidgetSnapshot {
+  const { plan, planEndsAt, updatedAt } = data;
+  const { t, format } = localization;
+  const emptyEntry: WidgetEntry = {
+    startsAt: 0,
     title: t('title'),
-    note: '',
-    noteTone: 'muted',
+    caption: '',
+    captionColor: 'muted',
     rows: [],
-    message: t('empty'),
+    emptyMessage: t('empty'),
   };
   if (!PLANS[plan].widget) {
-    return { colours, faces: [{ ...empty, message: t('locked'), url: PLANS_LINK }] };
+    return { palettes, timeline: [{ ...emptyEntry, emptyMessage: t('locked'), url: PLANS_LINK }] };
   }
 
-  const matches = liveFirst(facts.matches).slice(0, PLANS[plan].trackedMatches);
-  const time = `${format.date(asOf, { day: 'numeric', month: 'short' })}, ${format.time(asOf)}`;
-  const fresh: WidgetFace = {
-    ...empty,
-    note: matches.length > 0 ? t('asOf', { time }) : '',
-    rows: matches.map((match) => rowOf(match, 'live', wording)),
+  const rows = sortByStatus(data.matches)
+    .slice(0, PLANS[plan].trackedMatches)
+    .map((match) => createRow(match, localization));
+  const date = format.date(updatedAt, { day: 'numeric', month: 'short' });
+  const time = `${date}, ${format.time(updatedAt)}`;
+  const freshEntry: WidgetEntry = {
+    ...emptyEntry,
+    caption: rows.length > 0 ? t('asOf', { time }) : '',
+    rows,
   };
-  const stale: WidgetFace = {
-    ...empty,
-    from: staleAt(facts),
-    note: t('stale', { time }),
-    noteTone: 'drawn',
-    rows: matches.map((match) => rowOf(match, 'muted', wording)),
+  const staleEntry: WidgetEntry = {
+    ...emptyEntry,
+    startsAt: getStaleTime(data),
+    caption: t('stale', { time }),
+    captionColor: 'warning',
+    rows: rows.map(muteLiveScore),
   };
 
-  const endsAt = planEndsAt ? Date.parse(planEndsAt) : Infinity;
-  const faces = [fresh, stale].filter(({ from }) => from < endsAt);
-  // The store may have renewed the plan by then, so this face does not try to sell one.
-  if (planEndsAt) faces.push({ ...empty, from: endsAt, message: t('ended') });
-  return { colours, faces };
+  const planEndTime = planEndsAt ? Date.parse(planEndsAt) : Infinity;
+  const timeline = [freshEntry, staleEntry].filter(({ startsAt }) => startsAt < planEndTime);
+  // The store may have renewed the plan by then, so this entry does not link to the plans.
+  if (planEndsAt) timeline.push({ ...emptyEntry, startsAt: planEndTime, emptyMessage: t('ended') });
+  return { palettes, timeline };
 }

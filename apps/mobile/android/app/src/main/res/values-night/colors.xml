@@ -1,0 +1,3 @@
+<resources>
+  <color name="window">#0D1311</color>
+</resources>
