@@ -9,6 +9,8 @@
     <style>
       html, body, #root { height: 100%; margin: 0; }
       #root { display: flex; }
+      /* Inter is at least as wide as Roboto and San Francisco, and the same on every machine. */
+      body [dir], body input[class] { font-family: Inter, sans-serif; }
     </style>
   </head>
   <body>

@@ -7,7 +7,7 @@ import { createSession } from '../api/session';
 import { createTransport } from '../api/transport';
 import { SessionContext, useUserId } from '../api/use-session';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
-import { restoreTranslator } from '../i18n/translator';
+import { restoreTranslator } from '../i18n/restore-translator';
 import { type Services, ServicesContext } from '../ports/services';
 import { CrashGuard } from './CrashGuard';
 import { Look } from './Look';

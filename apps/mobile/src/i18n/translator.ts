@@ -1,7 +1,5 @@
-import { Locale } from '@fmp/contract/account';
+import type { Locale } from '@fmp/contract/account';
 import { createInstance, type i18n } from 'i18next';
-import * as v from 'valibot';
-import { deviceStorage } from '../api/device-storage';
 import type { Catalogue } from './catalogue';
 import { en } from './en';
 import { es } from './es';
@@ -11,8 +9,6 @@ import { pt } from './pt';
 import { tr } from './tr';
 
 export const catalogues: Record<Locale, Catalogue> = { en, tr, es, fr, it, pt };
-
-const STORAGE_KEY = 'locale';
 
 export function createTranslator(locale: Locale): i18n {
   const translator = createInstance();
@@ -25,14 +21,5 @@ export function createTranslator(locale: Locale): i18n {
     // React never reads text as markup.
     interpolation: { escapeValue: false },
   });
-  return translator;
-}
-
-/** Starts in the language last chosen, or else the phone's, and remembers each later choice. */
-export async function restoreTranslator(): Promise<i18n> {
-  const stored = await deviceStorage.getItem(STORAGE_KEY).catch(() => null);
-  const wanted = stored ?? new Intl.DateTimeFormat().resolvedOptions().locale.slice(0, 2);
-  const translator = createTranslator(v.is(Locale, wanted) ? wanted : 'en');
-  translator.on('languageChanged', (locale) => void deviceStorage.setItem(STORAGE_KEY, locale));
   return translator;
 }
