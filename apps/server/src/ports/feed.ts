@@ -21,7 +21,7 @@ export interface FeedLeague extends LeagueRecord {
   seasons: { year: number; current: boolean; covers: Coverage[] }[];
 }
 
-export interface LeagueSeason {
+interface LeagueSeason {
   league: string;
   season: number;
   /** A cup's matches may be played on neutral ground. */

@@ -1,9 +1,10 @@
 import type { PlayerRating, SquadPlayer, Stadium, Transfer } from '@fmp/contract/club-facts';
 import type { Queries } from '../../db/database.ts';
-import { idsOfKeys, keysOfIds } from '../ingest/store/keys.ts';
+import { keysOfIds } from '../ingest/store/keys.ts';
 import type { FeedContext } from './context.ts';
 import { type FollowedLeague, followedLeagues } from './followed.ts';
 import { refresh } from './refresh.ts';
+import { resolveTeams } from './stored-teams.ts';
 import { seasonKey } from './syncs.ts';
 import { DAY } from './timing.ts';
 
@@ -68,17 +69,8 @@ export async function refreshClubs(context: FeedContext): Promise<void> {
     season: year,
   }));
   await refresh(context, 'stadiums', seasons, async (season) => {
-    const stadiums = await feed.stadiums(season);
-    const ids = await idsOfKeys(
-      db,
-      feed.source,
-      'team',
-      stadiums.map(({ team }) => team.key),
-    );
-    for (const { team, ...stadium } of stadiums) {
-      const id = ids.get(team.key);
-      if (id) await store(db, id, 'stadium', stadium);
-    }
+    const stadiums = await resolveTeams(context, await feed.stadiums(season));
+    for (const { team, ...stadium } of stadiums) await store(db, team.id, 'stadium', stadium);
   });
 
   const clubs = await activeClubs(

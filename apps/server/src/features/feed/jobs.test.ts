@@ -211,3 +211,15 @@ test('a league that is no longer followed costs nothing, and its matches are not
   expect(await t.run()).toEqual([]);
   expect(await t.today()).toMatchObject({ staleSince: null, matches: [{ id: 'm_1' }] });
 });
+
+test('stadiums that arrive before any fixture are kept', async () => {
+  const { follow, run, provider, db } = await feedForTest();
+  await follow({});
+  provider.answers.teams = () => [{ team: team(1), venue: { name: 'The Park' } }];
+
+  await run('feed-reference');
+
+  expect(await db.orm.public.ClubFacts.all()).toMatchObject([
+    { teamId: 't_1', stadium: { name: 'The Park' } },
+  ]);
+});

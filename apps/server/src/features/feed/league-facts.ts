@@ -1,13 +1,10 @@
 import type { Scorer, Table } from '@fmp/contract/league-facts';
-import type { Team } from '@fmp/contract/matches';
 import { announce } from '../../db/changes.ts';
 import type { Coverage } from '../../ports/feed.ts';
-import type { TeamRecord } from '../ingest/match-record.ts';
-import { idsOfKeys } from '../ingest/store/keys.ts';
-import { saveTeams } from '../ingest/store/names.ts';
 import type { FeedContext } from './context.ts';
 import { followedLeagues, matchesBetween } from './followed.ts';
 import { refresh, type Want } from './refresh.ts';
+import { resolveTeams } from './stored-teams.ts';
 import { seasonKey } from './syncs.ts';
 import { DAY, lastCheckpoint } from './timing.ts';
 
@@ -40,29 +37,6 @@ async function seasonWants(
   });
 }
 
-/** Puts stored teams in place of the feed's. Fixtures name a club, however a table spells it. */
-async function withStoredTeams<Row extends { team: TeamRecord }>(
-  { db, feed }: FeedContext,
-  rows: Row[],
-): Promise<(Omit<Row, 'team'> & { team: Team })[]> {
-  const teams = rows.map(({ team }) => team);
-  const known = await idsOfKeys(
-    db,
-    feed.source,
-    'team',
-    teams.map(({ key }) => key),
-  );
-  const unknown = teams.filter(({ key }) => !known.has(key));
-  const ids = new Map([...known, ...(await saveTeams(db, feed.source, unknown))]);
-  const stored = await db.orm.public.Team.select('id', 'name')
-    .where((team) => team.id.in([...ids.values()]))
-    .all();
-  return rows.flatMap((row) => {
-    const team = stored.find(({ id }) => id === ids.get(row.team.key));
-    return team ? [{ ...row, team }] : [];
-  });
-}
-
 function store(
   { db }: FeedContext,
   { leagueId, season }: SeasonWant,
@@ -83,7 +57,7 @@ export async function refreshTables(context: FeedContext): Promise<void> {
     async (want) => {
       const tables: Table[] = [];
       for (const { group, rows } of await context.feed.standings(want)) {
-        tables.push({ group, rows: await withStoredTeams(context, rows) });
+        tables.push({ group, rows: await resolveTeams(context, rows) });
       }
       if (tables.length > 0) await store(context, want, { tables });
     },
@@ -92,7 +66,7 @@ export async function refreshTables(context: FeedContext): Promise<void> {
 
 export async function refreshScorers(context: FeedContext): Promise<void> {
   await refresh(context, 'scorers', await seasonWants(context, 'scorers', [2, 5]), async (want) => {
-    const scorers = await withStoredTeams(context, await context.feed.scorers(want));
+    const scorers = await resolveTeams(context, await context.feed.scorers(want));
     if (scorers.length > 0) await store(context, want, { scorers });
   });
 }
