@@ -40,10 +40,6 @@ export interface Play extends Whistles {
 
 export const opponentOf = (side: Side): Side => (side === 'home' ? 'away' : 'home');
 
-export function isSendingOff(event: MatchEvent): boolean {
-  return event.type === 'card' && event.detail !== 'yellow';
-}
-
 function drawShot(random: Random): Shot {
   const penalty = random.chance(0.012);
   const xg = penalty ? PENALTY_XG : 0.025 + 0.46 * random.between(0, 1) ** 5;

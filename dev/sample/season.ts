@@ -1,3 +1,4 @@
+import { isSendingOff } from '@fmp/contract/match-detail';
 import type { Absence } from '@fmp/contract/match-facts';
 import type { Odds } from '@fmp/contract/odds';
 import { SIDES, type Side } from '@fmp/contract/primitives';
@@ -5,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { type Fixture, fixturesOf, seasonAt } from './calendar.ts';
 import { type Player, squadOf } from './clubs.ts';
 import { type Club, LEAGUES, leagueByKey, type SampleLeague } from './leagues.ts';
-import { isSendingOff, type Play, playMatch } from './play.ts';
+import { type Play, playMatch } from './play.ts';
 import { Random } from './random.ts';
 import { isOutfield, type Selection, selectTeam } from './selection.ts';
 import { expectedGoals, oddsOf } from './strength.ts';

@@ -1,6 +1,7 @@
+import { countBySide, isGoal, isSendingOff } from '@fmp/contract/match-detail';
 import type { MatchEvent, Statistic } from '@fmp/contract/match-facts';
 import type { Pair, Side } from '@fmp/contract/primitives';
-import { isSendingOff, opponentOf, type Shot, type Spell } from './play.ts';
+import { opponentOf, type Shot, type Spell } from './play.ts';
 
 const PASSES_PER_MINUTE = 9;
 /** By each side, so the one with less of the ball is the less accurate. */
@@ -11,12 +12,8 @@ const BOX_XG = 0.028;
 const bySide = (figure: (side: Side) => number): Pair => [figure('home'), figure('away')];
 const percent = (part: number, whole: number): number => Math.round((100 * part) / (whole || 1));
 
-function countEvents(events: MatchEvent[], counts: (event: MatchEvent) => boolean): Pair {
-  return bySide((side) => events.filter((event) => event.side === side && counts(event)).length);
-}
-
 export function scoreOf(events: MatchEvent[]): Pair {
-  return countEvents(events, ({ type }) => type === 'goal');
+  return countBySide(events.filter(isGoal));
 }
 
 /** The running totals of the play so far. */
@@ -55,7 +52,9 @@ export function statisticsOf(spells: Spell[], events: MatchEvent[]): Record<Stat
     passAccuracy: bySide((side) => percent(accurate(side), passes(side))),
     fouls: bySide((side) => ended(opponentOf(side), 'fouled')),
     offsides: bySide((side) => ended(side, 'offside')),
-    yellowCards: countEvents(events, ({ type, detail }) => type === 'card' && detail !== 'red'),
-    redCards: countEvents(events, isSendingOff),
+    yellowCards: countBySide(
+      events.filter(({ type, detail }) => type === 'card' && detail !== 'red'),
+    ),
+    redCards: countBySide(events.filter(isSendingOff)),
   };
 }

@@ -1,7 +1,7 @@
+import { isSendingOff } from '@fmp/contract/match-detail';
 import type { MatchEvent } from '@fmp/contract/match-facts';
 import type { Pair, Side } from '@fmp/contract/primitives';
 import { DAY, MINUTE } from '@fmp/server/features/feed/timing';
-import { isSendingOff } from './play.ts';
 import { eventsAt } from './report.ts';
 import { matchesBetween, type SampleMatch } from './season.ts';
 import { scoreOf } from './statistics.ts';

@@ -14,14 +14,12 @@ const REFUSALS: Record<Purpose, string> = {
   development: 'This database holds samples from "npm run dev". Set DATABASE_URL to another one.',
 };
 
-/** Throws if the database is already kept for the other purpose. */
-export async function refuseOtherPurpose(q: Queries, purpose: Purpose): Promise<void> {
-  const current = await claimed.read(q);
-  if (current && current !== purpose) throw new ExplainedError(REFUSALS[current]);
-}
-
-/** Keeps a database for one purpose for good, so that real users never meet made-up data. */
+/**
+ * Records `purpose` permanently, and throws if the database has the other one, so that sample data
+ * never reaches production.
+ */
 export async function claimDatabase(q: Queries, purpose: Purpose): Promise<void> {
-  await refuseOtherPurpose(q, purpose);
+  const storedPurpose = await claimed.read(q);
+  if (storedPurpose && storedPurpose !== purpose) throw new ExplainedError(REFUSALS[storedPurpose]);
   await claimed.write(q, purpose);
 }
