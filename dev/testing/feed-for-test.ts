@@ -4,7 +4,8 @@ import { BATCH_TIMEOUT_MS, connect } from '@fmp/server/db/connection';
 import type { Row } from '@fmp/server/db/database';
 import { feedJobs } from '@fmp/server/features/feed/jobs';
 import { followLeagues } from '@fmp/server/features/feed/leagues';
-import { readMatch } from '@fmp/server/features/matches/match-view';
+import { readListings } from '@fmp/server/features/matches/listings';
+import { found } from '@fmp/server/http/api-error';
 import type { Clock } from '@fmp/server/ports/clock';
 import type { Feed } from '@fmp/server/ports/feed';
 import { type Logger, pino } from 'pino';
@@ -80,7 +81,7 @@ export async function feedForTest(): Promise<TestFeed> {
       }
       return provider.requests.slice(before);
     },
-    match: async (id = 1) => (await readMatch(db, `m_${id}`)).match,
+    match: async (id = 1) => found((await readListings(db, [`m_${id}`])).get(`m_${id}`)).match,
     facts: async (id = 1) => ({
       ...(await db.orm.public.MatchFacts.first({ matchId: `m_${id}` })),
       events: await db.orm.public.MatchEvent.where({ matchId: `m_${id}` })

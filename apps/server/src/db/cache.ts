@@ -1,8 +1,12 @@
+import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
 import type { Changes, Topic } from './changes.ts';
 
 /** How far behind the database a cached value can ever be. */
 const MAX_LAG_MS = 1000;
+
+/** The capacity of each per-user cache. */
+export const MAX_CACHED_USERS = 100_000;
 
 interface CacheOptions {
   max: number;
@@ -38,4 +42,26 @@ export function createCache<Value>(
     loading.catch(() => entries.delete(key));
     return loading;
   };
+}
+
+/**
+ * A cache whose misses in one turn of the event loop share one call of `loadBatch`, so that an
+ * invalidation or a cold start does not cost a query per key. A key that is absent from the returned
+ * map resolves to undefined.
+ */
+export function createBatchCache<Value>(
+  changes: Changes,
+  options: CacheOptions,
+  loadBatch: (keys: string[]) => Promise<Map<string, Value>>,
+): (key: string) => Promise<Value | undefined> {
+  const cache = createCache<Value | undefined>(changes, options);
+  const loader = new DataLoader<string, Value | undefined>(
+    async (keys) => {
+      const values = await loadBatch([...keys]);
+      return keys.map((key) => values.get(key));
+    },
+    // The default schedule dispatches before the next socket is read, so it never spans requests.
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+  return (key) => cache(key, () => loader.load(key));
 }

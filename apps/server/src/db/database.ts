@@ -11,7 +11,7 @@ export type Database = PostgresClient<Contract>;
 export type Transaction = PostgresTransactionContext<Contract>;
 
 /** For a query that is right both inside and outside a transaction. */
-export type Queries = Pick<Transaction, 'orm' | 'sql' | 'raw' | 'query' | 'execute'>;
+export type Queries = Pick<Transaction, 'orm' | 'sql' | 'raw' | 'prepare' | 'query' | 'execute'>;
 
 /** A table's row as the ORM reads it: `Row<'Match'>`. */
 export type Row<Model extends keyof FieldOutputTypes['public']> = FieldOutputTypes['public'][Model];

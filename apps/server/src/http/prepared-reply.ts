@@ -8,13 +8,13 @@ export const MIN_BYTES_TO_COMPRESS = 8192;
 
 /** A polled endpoint's answer. Keep one, and it is serialised and compressed once for everybody. */
 export class PreparedReply<Value> {
-  readonly value: Value;
+  /** Only a type, which ties a reply to its endpoint. The value itself is not retained. */
+  declare readonly valueType?: Value;
   readonly #json: Buffer;
   readonly #etag: string;
   #compressed?: Promise<Buffer>;
 
   constructor(value: Value) {
-    this.value = value;
     this.#json = Buffer.from(JSON.stringify(value));
     this.#etag = `W/"${hash('sha1', this.#json, 'base64url')}"`;
   }

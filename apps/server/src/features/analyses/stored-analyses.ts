@@ -2,6 +2,7 @@ import { type Analysis, type AnalysisRequest, ENGINES, Headline } from '@fmp/con
 import { MarketEstimate, ScorelineEstimate } from '@fmp/contract/estimates';
 import * as v from 'valibot';
 import type { Queries, Row } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { found } from '../../http/api-error.ts';
 import type { Draft } from './draft.ts';
 
@@ -44,6 +45,16 @@ function aboutOf(row: Pick<Row<'Analysis'>, keyof About>): About {
   };
 }
 
+const insertRow = definePreparedQuery((q) =>
+  q.prepare({ rowJson: 'pg/text@1' }, ({ rowJson }) =>
+    q.raw.sql`
+      insert into "Analysis" select * from json_populate_record(null::"Analysis", ${rowJson}::json)
+      on conflict do nothing returning id`
+      .returnsRow({ id: 'pg/text@1' })
+      .build(),
+  ),
+);
+
 /** Stores an analysis, or gives undefined if one of that id is already there. */
 export async function insertAnalysis(
   q: Queries,
@@ -66,7 +77,7 @@ export async function insertAnalysis(
       own.scorelines.map((estimate) => ({ engine: own.engine, ...estimate })),
     ),
   };
-  const inserted = await q.orm.public.Analysis.createAndCount([row], { onConflict: 'skip' });
+  const [inserted] = await insertRow(q, { rowJson: JSON.stringify(row) });
   return inserted ? { ...aboutOf(row), forecasts } : undefined;
 }
 

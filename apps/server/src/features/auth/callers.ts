@@ -1,12 +1,11 @@
 import { LRUCache } from 'lru-cache';
-import { createCache } from '../../db/cache.ts';
+import { createBatchCache, MAX_CACHED_USERS } from '../../db/cache.ts';
 import type { Database } from '../../db/database.ts';
+import { definePreparedQuery, UUID_LIST } from '../../db/prepared-query.ts';
 import type { Caller } from '../../http/route.ts';
 import type { UserServices } from '../account/locked-user.ts';
 import { currentPlan, type Grant } from '../account/plan.ts';
 import type { Claims, TokenSigner } from './tokens.ts';
-
-const MAX_CACHED_USERS = 100_000;
 
 interface UserAccess {
   timeZone: string;
@@ -14,11 +13,19 @@ interface UserAccess {
   entitlements: Grant[];
 }
 
-function readUserAccess(db: Database, id: string): Promise<UserAccess | null> {
-  return db.orm.public.User.select('timeZone')
-    .include('sessions', (sessions) => sessions.select('id'))
-    .include('entitlements', (entitlements) => entitlements.select('tier', 'source', 'expiresAt'))
-    .first({ id });
+const queryUserAccess = definePreparedQuery((q) =>
+  q.prepare({ userIds: UUID_LIST }, ({ userIds }) =>
+    q.orm.public.User.select('id', 'timeZone')
+      .include('sessions', (sessions) => sessions.select('id'))
+      .include('entitlements', (entitlements) => entitlements.select('tier', 'source', 'expiresAt'))
+      .where((user) => user.id.in(userIds))
+      .prepared.all(),
+  ),
+);
+
+async function readUserAccess(db: Database, userIds: string[]): Promise<Map<string, UserAccess>> {
+  const rows = await queryUserAccess(db, { userIds });
+  return new Map(rows.map(({ id, ...access }) => [id, access]));
 }
 
 /**
@@ -30,10 +37,11 @@ export function createCallerResolver(
   signer: TokenSigner,
 ): (authorization?: string) => Promise<Caller | null> {
   const claimsByHeader = new LRUCache<string, Claims>({ max: MAX_CACHED_USERS });
-  const accessCache = createCache<UserAccess | null>(changes, {
-    max: MAX_CACHED_USERS,
-    keyedBy: 'user',
-  });
+  const getUserAccess = createBatchCache(
+    changes,
+    { max: MAX_CACHED_USERS, keyedBy: 'user' },
+    (userIds) => readUserAccess(db, userIds),
+  );
 
   async function verifyHeader(authorization: string): Promise<Claims | null> {
     const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
@@ -49,7 +57,7 @@ export function createCallerResolver(
     if (!claims || claims.expiresAt <= now.getTime()) return null;
 
     const { userId, sessionId } = claims;
-    const access = await accessCache(userId, () => readUserAccess(db, userId));
+    const access = await getUserAccess(userId);
     if (!access?.sessions.some(({ id }) => id === sessionId)) return null;
     return { userId, timeZone: access.timeZone, plan: currentPlan(access.entitlements, now).id };
   };

@@ -9,7 +9,7 @@ import Papa from 'papaparse';
 import { afterAll, expect, test } from 'vitest';
 import { findMatchFiles } from '../ingest/files/read-files.ts';
 import { importFiles } from '../ingest/import-files.ts';
-import { readPreMatch } from '../ratings/stored-ratings.ts';
+import { readPreMatches } from '../ratings/stored-ratings.ts';
 import { updateRatings } from '../ratings/update-ratings.ts';
 import { forecastFrom } from './backtest.ts';
 import { readHistory } from './history.ts';
@@ -95,7 +95,8 @@ test("the server's forecast of every match equals the backtest's", async () => {
   for (const { match, goals } of forecasts) {
     const homeTeamId = teams.find(({ name }) => name === match.record.home.name).id;
     const stored = await db.orm.public.Match.where({ date: match.date, homeTeamId }).first();
-    const served = forecast(await readPreMatch(db, stored)).expectedGoals;
+    const preMatches = await readPreMatches(db, [stored.id]);
+    const served = forecast(preMatches.get(stored.id)).expectedGoals;
     expect(served).toEqual(goals.map((rate) => expect.closeTo(rate, 9)));
   }
 });

@@ -5,6 +5,7 @@ import { found } from '../../http/api-error.ts';
 import { PreparedReply } from '../../http/prepared-reply.ts';
 import { type Route, route } from '../../http/route.ts';
 import type { Services } from '../../services.ts';
+import { toLeague } from '../matches/match-view.ts';
 import { readSeason } from './season.ts';
 
 export function leagueRoutes({ db, changes }: Pick<Services, 'db' | 'changes'>): Route[] {
@@ -17,10 +18,8 @@ export function leagueRoutes({ db, changes }: Pick<Services, 'db' | 'changes'>):
   return [
     route(listLeagues, () =>
       cached('all', async () => {
-        const leagues = await League.select('id', 'name', 'country', 'sample')
-          .orderBy((league) => league.id.asc())
-          .all();
-        return new PreparedReply({ leagues });
+        const leagues = await League.orderBy((league) => league.id.asc()).all();
+        return new PreparedReply({ leagues: leagues.map(toLeague) });
       }),
     ),
     route(getLeague, async ({ params }) => {

@@ -1,57 +1,53 @@
 import type { LiveChances, MatchDetail } from '@fmp/contract/match-detail';
-import type { Lineups, MatchEvent, Pressure, Statistics } from '@fmp/contract/match-facts';
-import { expectedGoals } from '@fmp/model/ratings/pre-match';
-import { createCache } from '../../db/cache.ts';
+import { expectedGoals, type PreMatch } from '@fmp/model/ratings/pre-match';
+import { createBatchCache } from '../../db/cache.ts';
 import type { Queries } from '../../db/database.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { found } from '../../http/api-error.ts';
 import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Services } from '../../services.ts';
 import { createStaleSince } from '../matches/freshness.ts';
-import { pair, readMatch } from '../matches/match-view.ts';
-import { readPreMatch } from '../ratings/stored-ratings.ts';
+import { readPreMatches } from '../ratings/stored-ratings.ts';
 import { chancesOf } from './chances.ts';
+import { readPublicDetails } from './public-details.ts';
 
-const MATCHES_KEPT = 2000;
+const MAX_CACHED_MATCHES = 2000;
 
-interface Shared {
-  /** As everybody without an analysis sees it. */
+interface CacheEntry {
+  detail: MatchDetail;
+  /** `detail`, serialised. */
   reply: PreparedReply<MatchDetail>;
-  chances: LiveChances | null;
+  preMatch?: PreMatch;
+  /** Computed on first use, because it takes one model run per minute played. */
+  chances?: LiveChances | null;
 }
 
-async function loadShared(q: Queries, matchId: string): Promise<Shared> {
-  const { Match, MatchEvent, MatchFacts } = q.orm.public;
-  const row = found(await Match.first({ id: matchId }));
-  const [head, preMatch, facts, events] = await Promise.all([
-    readMatch(q, matchId),
-    readPreMatch(q, row),
-    MatchFacts.select('lineups', 'statistics', 'pressure').first({ matchId }),
-    MatchEvent.select('minute', 'added', 'side', 'type', 'detail', 'player', 'otherPlayer')
-      .where({ matchId })
-      .orderBy((event) => event.position.asc())
-      .all(),
+const queryLatestAnalysis = definePreparedQuery((q) =>
+  q.prepare({ matchId: 'pg/text@1', userId: 'pg/uuid@1' }, ({ matchId, userId }) =>
+    q.orm.public.Analysis.select('id')
+      .where({ matchId, userId })
+      .orderBy((analysis) => analysis.createdAt.desc())
+      .prepared.first(),
+  ),
+);
+
+async function loadEntries(q: Queries, matchIds: string[]): Promise<Map<string, CacheEntry>> {
+  const [details, preMatches] = await Promise.all([
+    readPublicDetails(q, matchIds),
+    readPreMatches(q, matchIds),
   ]);
-  const detail: MatchDetail = {
-    ...head,
-    events: events as MatchEvent[],
-    lineups: (facts?.lineups ?? { home: null, away: null }) as Lineups,
-    // A match from a file has only the figures in its own row.
-    statistics: {
-      xg: pair(row.xgHome, row.xgAway),
-      shots: pair(row.shotsHome, row.shotsAway),
-      shotsOnTarget: pair(row.onTargetHome, row.onTargetAway),
-      redCards: pair(row.redCardsHome, row.redCardsAway),
-      ...(facts?.statistics as Statistics | null),
-    },
-    pressure: (facts?.pressure ?? []) as Pressure,
-    analysisId: null,
-    chances: null,
-    staleSince: null,
-  };
-  return {
-    reply: new PreparedReply(detail),
-    chances: preMatch ? chancesOf(detail, expectedGoals(preMatch)) : null,
-  };
+  return new Map(
+    details.map((detail) => {
+      const { id } = detail.match;
+      return [id, { detail, reply: new PreparedReply(detail), preMatch: preMatches.get(id) }];
+    }),
+  );
+}
+
+function getChances(entry: CacheEntry): LiveChances | null {
+  if (!entry.preMatch) return null;
+  entry.chances ??= chancesOf(entry.detail, expectedGoals(entry.preMatch));
+  return entry.chances;
 }
 
 /** Live chances would give away the paid forecast, so they go only to those who have analysed it. */
@@ -60,23 +56,20 @@ export function createDetailReader(
 ): (matchId: string, userId: string) => Promise<PreparedReply<MatchDetail>> {
   const { db, changes } = services;
   const readStaleSince = createStaleSince(services);
-  const shared = createCache<Shared>(changes, {
-    max: MATCHES_KEPT,
-    keyedBy: ['match', 'matchFacts'],
-    clearedBy: ['ratings'],
-  });
+  const getEntry = createBatchCache(
+    changes,
+    { max: MAX_CACHED_MATCHES, keyedBy: ['match', 'matchFacts'], clearedBy: ['ratings'] },
+    (matchIds) => loadEntries(db, matchIds),
+  );
 
   return async (matchId, userId) => {
-    const [{ reply, chances }, staleSince, analysis] = await Promise.all([
-      shared(matchId, () => loadShared(db, matchId)),
+    const [entry, staleSince, analysis] = await Promise.all([
+      getEntry(matchId).then(found),
       readStaleSince(),
-      db.orm.public.Analysis.select('id')
-        .where({ matchId, userId })
-        .orderBy((row) => row.createdAt.desc())
-        .first(),
+      queryLatestAnalysis(db, { matchId, userId }),
     ]);
-    if (!analysis && !staleSince) return reply;
-    const own = analysis && { analysisId: analysis.id, chances };
-    return new PreparedReply({ ...reply.value, ...own, staleSince });
+    if (!analysis && !staleSince) return entry.reply;
+    const unlocked = analysis && { analysisId: analysis.id, chances: getChances(entry) };
+    return new PreparedReply({ ...entry.detail, ...unlocked, staleSince });
   };
 }

@@ -1,11 +1,11 @@
 import { type MatchList, SOON_MINUTES } from '@fmp/contract/matches';
-import { or } from '@prisma/orm-postgres/orm-client';
 import { createCache } from '../../db/cache.ts';
+import type { Queries } from '../../db/database.ts';
 import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
 import { createStaleSince } from './freshness.ts';
-import { viewMatches, withLeagues } from './match-view.ts';
+import { createListingReader, toMatchList } from './listings.ts';
 
 const MINUTE_MS = 60_000;
 const LONGEST_MATCH_MS = 6 * 60 * MINUTE_MS;
@@ -24,26 +24,41 @@ function windowOf(day: DayBounds, now: number): Window {
   return { inPlayFrom: start - LONGEST_MATCH_MS, start, end: Math.max(end, soonUntil) };
 }
 
+/** The ids of the matches in a window, ordered by kick-off and then by id. */
+export async function readMatchIds(
+  q: Queries,
+  { inPlayFrom, start, end }: Window,
+): Promise<string[]> {
+  const toTimestamp = (time: number): string => new Date(time).toISOString();
+  // Aggregated, because decoding a row per match takes longer than the query.
+  const [row] = await q.query(
+    q.raw.sql`
+      select coalesce(jsonb_agg(id order by "kickoffAt", id), '[]') as ids
+      from "Match"
+      where "kickoffAt" >= ${toTimestamp(inPlayFrom)}::timestamptz
+        and "kickoffAt" < ${toTimestamp(end)}::timestamptz
+        and ("kickoffAt" >= ${toTimestamp(start)}::timestamptz or status in ('live', 'ht'))`
+      .returnsRow({ ids: 'pg/jsonb@1' })
+      .build(),
+  );
+  return row?.ids as string[];
+}
+
 /** Everybody whose day has the same bounds shares one reply until a match changes. */
 export function createDayReader(
   services: Pick<Services, 'db' | 'changes' | 'clock'>,
 ): (day: DayBounds) => Promise<PreparedReply<MatchList>> {
   const { db, changes, clock } = services;
   const readStaleSince = createStaleSince(services);
+  const readListings = createListingReader(services);
   const replies = createCache<PreparedReply<MatchList>>(changes, { max: 64, clearedBy: ['match'] });
 
   return async (day) => {
     const { inPlayFrom, start, end } = windowOf(day, clock.now().getTime());
     const staleSince = await readStaleSince();
     return replies(`${inPlayFrom} ${start} ${end} ${staleSince}`, async () => {
-      const matches = await viewMatches(
-        db.orm.public.Match.where((match) => match.kickoffAt.gte(new Date(inPlayFrom)))
-          .where((match) => match.kickoffAt.lt(new Date(end)))
-          .where((match) =>
-            or(match.kickoffAt.gte(new Date(start)), match.status.in(['live', 'ht'])),
-          ),
-      );
-      return new PreparedReply({ ...(await withLeagues(db, matches)), staleSince });
+      const listings = await readListings(await readMatchIds(db, { inPlayFrom, start, end }));
+      return new PreparedReply(toMatchList(listings, staleSince));
     });
   };
 }

@@ -1,12 +1,21 @@
 import { rounded } from '@fmp/contract/estimates';
-import type { RankedMatch } from '@fmp/contract/filter';
+import type { RankedMatch, Ranking } from '@fmp/contract/filter';
 import { MARKETS, type MarketId, type Outcome } from '@fmp/contract/markets';
+import type { MatchStatus } from '@fmp/contract/matches';
 import { forecast } from '@fmp/model/forecast/forecast';
 import { priceMarket } from '@fmp/model/markets/price';
-import type { PreMatch } from '@fmp/model/ratings/pre-match';
+import type { ScoreDistribution } from '@fmp/model/scores/distribution';
+import { createBatchCache } from '../../db/cache.ts';
 import type { Queries } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
-import { viewMatches } from '../matches/match-view.ts';
+import { readMatchIds } from '../matches/day.ts';
+import { collectLeagues, createListingReader } from '../matches/listings.ts';
+import { readPreMatches } from '../ratings/stored-ratings.ts';
+
+/** The matches of two full days, which covers today in every time zone. */
+const MAX_CACHED_DISTRIBUTIONS = 2500;
+const EXCLUDED_STATUSES: MatchStatus[] = ['postponed', 'cancelled'];
 
 interface Question {
   market: MarketId;
@@ -14,40 +23,49 @@ interface Question {
   outcome: Outcome;
 }
 
-async function readPreMatches(
+type RankMatches = (
+  question: Question,
+  day: DayBounds,
+) => Promise<Pick<Ranking, 'leagues' | 'matches'>>;
+
+async function readDistributions(
   q: Queries,
-  { start, end }: DayBounds,
-): Promise<Map<string, PreMatch>> {
-  const rows = await q.query(
-    q.raw.sql`
-      select m.id, r."preMatch"
-      from "Match" m join "MatchRating" r using (date, "homeTeamId", "awayTeamId")
-      where r."matchId" = m.id and m.status not in ('postponed', 'cancelled')
-        and m."kickoffAt" >= ${start.toISOString()}::timestamptz
-        and m."kickoffAt" < ${end.toISOString()}::timestamptz`
-      .returnsRow({ id: 'pg/text@1', preMatch: 'pg/jsonb@1' })
-      .build(),
-  );
-  return new Map(rows.map(({ id, preMatch }) => [id, preMatch as unknown as PreMatch]));
+  matchIds: string[],
+): Promise<Map<string, ScoreDistribution>> {
+  const preMatches = await readPreMatches(q, matchIds);
+  return new Map([...preMatches].map(([id, preMatch]) => [id, forecast(preMatch).distribution]));
 }
 
-/** Priced from the ratings as an analysis is, so it also has matches that were never published. */
-export async function rankMatches(
-  q: Queries,
+function priceOutcome(
+  distribution: ScoreDistribution,
   { market, line, outcome }: Question,
-  day: DayBounds,
-): Promise<RankedMatch[]> {
-  const preMatches = await readPreMatches(q, day);
-  const matches = await viewMatches(
-    q.orm.public.Match.where((row) => row.id.in([...preMatches.keys()])),
+): number {
+  const outcomeIndex = (MARKETS[market].outcomes as readonly Outcome[]).indexOf(outcome);
+  return rounded(priceMarket(distribution, market, line ?? null).chances[outcomeIndex] ?? 0);
+}
+
+/** Prices from the ratings, as an analysis does, so matches that were never published rank too. */
+export function createMatchRanker(services: Pick<Services, 'db' | 'changes'>): RankMatches {
+  const { db, changes } = services;
+  const readListings = createListingReader(services);
+  const getDistribution = createBatchCache(
+    changes,
+    { max: MAX_CACHED_DISTRIBUTIONS, keyedBy: 'match', clearedBy: ['ratings'] },
+    (matchIds) => readDistributions(db, matchIds),
   );
-  const place = (MARKETS[market].outcomes as readonly Outcome[]).indexOf(outcome);
-  // The sort is stable, which leaves equal chances by kick-off and then by id.
-  return matches
-    .map((match) => {
-      const { distribution } = forecast(preMatches.get(match.id) as PreMatch);
-      const { chances } = priceMarket(distribution, market, line ?? null);
-      return { ...match, probability: rounded(chances[place] ?? 0) };
-    })
-    .sort((a, b) => b.probability - a.probability);
+
+  return async (question, day) => {
+    const [start, end] = [day.start.getTime(), day.end.getTime()];
+    const listings = await readListings(await readMatchIds(db, { inPlayFrom: start, start, end }));
+    const distributions = await Promise.all(listings.map(({ match }) => getDistribution(match.id)));
+    const priced = listings.flatMap(({ match, league }, index) => {
+      const distribution = distributions[index];
+      if (!distribution || EXCLUDED_STATUSES.includes(match.status)) return [];
+      const ranked: RankedMatch = { probability: priceOutcome(distribution, question), ...match };
+      return { match: ranked, league };
+    });
+    // The sort is stable, so equal probabilities stay ordered by kick-off and then by id.
+    priced.sort((a, b) => b.match.probability - a.match.probability);
+    return { leagues: collectLeagues(priced), matches: priced.map(({ match }) => match) };
+  };
 }

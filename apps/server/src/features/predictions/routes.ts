@@ -10,10 +10,12 @@ import type { Services } from '../../services.ts';
 import { dayBounds, localDate } from '../../time/local-day.ts';
 import { knownZone } from '../account/preferences.ts';
 import { createStaleSince } from '../matches/freshness.ts';
-import { withLeagues } from '../matches/match-view.ts';
-import { rankMatches } from './filter.ts';
+import { createMatchRanker } from './filter.ts';
 import { readHistory } from './history.ts';
 import { readScorecard } from './scorecard.ts';
+
+/** Per endpoint. A reply that lists 1,200 matches takes about 400 KB. */
+const MAX_CACHED_REPLIES = 64;
 
 function zoneOf(query: { timeZone?: string }, caller: Caller): string {
   return knownZone(query.timeZone ?? caller.timeZone, 'query.timeZone');
@@ -22,10 +24,14 @@ function zoneOf(query: { timeZone?: string }, caller: Caller): string {
 export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'clock'>): Route[] {
   const { db, changes, clock } = services;
   const readStaleSince = createStaleSince(services);
+  const rankMatches = createMatchRanker(services);
 
   /** Everybody who asks the same question shares one reply, until a topic changes. */
   function sharedReplies<Value>(...clearedBy: Topic[]) {
-    const replies = createCache<PreparedReply<Value>>(changes, { max: 200, clearedBy });
+    const replies = createCache<PreparedReply<Value>>(changes, {
+      max: MAX_CACHED_REPLIES,
+      clearedBy,
+    });
     return (question: unknown[], read: () => Promise<Value>) =>
       replies(JSON.stringify(question), async () => new PreparedReply(await read()));
   }
@@ -55,10 +61,11 @@ export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'cl
       const date = localDate(clock.now(), zone);
       const day = dayBounds(date, zone);
       const staleSince = await readStaleSince();
-      return rankings([market, line, outcome, date, day, staleSince], async () => {
-        const matches = await rankMatches(db, query, day);
-        return { ...(await withLeagues(db, matches)), matches, date, staleSince };
-      });
+      return rankings([market, line, outcome, date, day, staleSince], async () => ({
+        ...(await rankMatches(query, day)),
+        date,
+        staleSince,
+      }));
     }),
   ];
 }

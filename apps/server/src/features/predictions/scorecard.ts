@@ -3,7 +3,7 @@ import type { Match } from '@fmp/contract/matches';
 import type { Scorecard, ScorecardEntry } from '@fmp/contract/record';
 import type { Queries, Row } from '../../db/database.ts';
 import type { DayBounds } from '../../time/local-day.ts';
-import { viewMatches } from '../matches/match-view.ts';
+import { readListings } from '../matches/listings.ts';
 
 export interface RecordedLine {
   market: MarketId;
@@ -51,11 +51,9 @@ export async function readScorecard(
     predictions.filter((one) => one.sample === sample).map((one) => [one.matchId, one]),
   );
 
-  const matches = await viewMatches(
-    q.orm.public.Match.where((row) => row.id.in([...shown.keys()])),
-  );
+  const listings = await readListings(q, [...shown.keys()]);
   return {
     sample,
-    entries: matches.map((match) => entryOf(match, shown.get(match.id) as Prediction)),
+    entries: [...listings].map(([id, { match }]) => entryOf(match, shown.get(id) as Prediction)),
   };
 }

@@ -1,7 +1,8 @@
 import { Count, Pair } from '@fmp/contract/primitives';
 import type { PreMatch } from '@fmp/model/ratings/pre-match';
 import * as v from 'valibot';
-import type { Queries, Row, Transaction } from '../../db/database.ts';
+import type { Queries, Transaction } from '../../db/database.ts';
+import { definePreparedQuery, TEXT_LIST } from '../../db/prepared-query.ts';
 import { setting } from '../../db/settings.ts';
 import type { StoredFixture } from './fixtures.ts';
 
@@ -39,18 +40,22 @@ export async function saveRatings(
   );
 }
 
-/** Undefined for the moments between a fixture being stored or changed, and being rated. */
-export async function readPreMatch(
+const queryPreMatches = definePreparedQuery((q) =>
+  q.prepare({ matchIds: TEXT_LIST }, ({ matchIds }) =>
+    q.raw.sql`
+      select m.id, r."preMatch"
+      from "Match" m join "MatchRating" r using (date, "homeTeamId", "awayTeamId")
+      where r."matchId" = m.id and m.id = any(${matchIds})`
+      .returnsRow({ id: 'pg/text@1', preMatch: 'pg/jsonb@1' })
+      .build(),
+  ),
+);
+
+/** By match id. A match has no entry between being stored or rescheduled and being rated. */
+export async function readPreMatches(
   q: Queries,
-  {
-    id,
-    date,
-    homeTeamId,
-    awayTeamId,
-  }: Pick<Row<'Match'>, 'id' | 'date' | 'homeTeamId' | 'awayTeamId'>,
-): Promise<PreMatch | undefined> {
-  const rating = await q.orm.public.MatchRating.select('preMatch')
-    .where({ matchId: id, date, homeTeamId, awayTeamId })
-    .first();
-  return rating?.preMatch as PreMatch | undefined;
+  matchIds: string[],
+): Promise<Map<string, PreMatch>> {
+  const rows = await queryPreMatches(q, { matchIds });
+  return new Map(rows.map(({ id, preMatch }) => [id, preMatch as unknown as PreMatch]));
 }

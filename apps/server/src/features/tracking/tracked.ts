@@ -1,21 +1,35 @@
 import { PLANS, type PlanId } from '@fmp/contract/plans';
 import type { Queries } from '../../db/database.ts';
+import { definePreparedQuery, UUID_LIST } from '../../db/prepared-query.ts';
 import { ApiError, found } from '../../http/api-error.ts';
 import type { LockedUser } from '../account/locked-user.ts';
 import { readPlan } from '../account/plan.ts';
 
-/** Newest first, so those within a plan's limit lead the list. */
-export async function readTrackedIds(q: Queries, userId: string): Promise<string[]> {
-  const rows = await q.orm.public.TrackedMatch.select('matchId')
-    .where({ userId })
-    .orderBy([(row) => row.addedAt.desc(), (row) => row.matchId.asc()])
-    .all();
-  return rows.map(({ matchId }) => matchId);
+const queryTrackedIds = definePreparedQuery((q) =>
+  q.prepare({ userIds: UUID_LIST }, ({ userIds }) =>
+    q.raw.sql`
+      select "userId", jsonb_agg("matchId" order by "addedAt" desc, "matchId") as "matchIds"
+      from "TrackedMatch" where "userId" = any(${userIds}) group by "userId"`
+      .returnsRow({ userId: 'pg/uuid@1', matchIds: 'pg/jsonb@1' })
+      .build(),
+  ),
+);
+
+/**
+ * Newest first, so the matches within a plan's limit lead each list.
+ * A user who tracks no match has no entry.
+ */
+export async function readTrackedIdsByUser(
+  q: Queries,
+  userIds: string[],
+): Promise<Map<string, string[]>> {
+  const rows = await queryTrackedIds(q, { userIds });
+  return new Map(rows.map(({ userId, matchIds }) => [userId, matchIds as string[]]));
 }
 
 /** Untracks the oldest matches beyond the plan's limit, and gives the rest. */
 async function trimTracked({ tx, user }: LockedUser, plan: PlanId): Promise<string[]> {
-  const kept = await readTrackedIds(tx, user.id);
+  const kept = (await readTrackedIdsByUser(tx, [user.id])).get(user.id) ?? [];
   const surplus = kept.splice(PLANS[plan].trackedMatches);
   if (surplus.length > 0) {
     await tx.orm.public.TrackedMatch.where({ userId: user.id })

@@ -139,7 +139,7 @@ describe('the poll', () => {
     });
   });
 
-  test('needs no query while nothing changes, and two for everybody after goals', async () => {
+  test('needs no query while nothing changes, and one for everybody after goals', async () => {
     const ids = await store(3);
     const users = await Promise.all(Array.from({ length: 8 }, () => follower(ids)));
     const pollAll = () => Promise.all(users.map((user) => user.call(listTracked)));
@@ -147,7 +147,7 @@ describe('the poll', () => {
 
     expect(await tableQueriesDuring(pollAll)).toBe(0);
     for (const id of ids) await updateMatch(api.services, id, { nowHome: 1 });
-    expect(await tableQueriesDuring(pollAll)).toBe(2);
+    expect(await tableQueriesDuring(pollAll)).toBe(1);
     const scores = (await pollAll()).flatMap(({ matches }) =>
       matches.map(({ score }) => score.now),
     );
