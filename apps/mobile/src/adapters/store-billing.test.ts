@@ -204,3 +204,30 @@ test('restoring syncs with the store, and verifies only our plans', async () => 
   expect(await billing.restore(verify)).toEqual(['renewing']);
   expect(iap.restorePurchases).toHaveBeenCalled();
 });
+
+test('listProducts rejects with a StoreError when the store connection fails', async () => {
+  const { billing } = phone('android');
+  iap.initConnection.mockRejectedValue(new Error('Billing is unavailable'));
+
+  await expect(billing.listProducts()).rejects.toStrictEqual(
+    new StoreError('Billing is unavailable'),
+  );
+});
+
+test('purchase rejects with a StoreError when requestPurchase itself rejects', async () => {
+  const { billing, verify } = phone('android');
+  iap.requestPurchase.mockRejectedValue(new Error('No activity'));
+
+  await expect(billing.purchase(order('vip'), verify)).rejects.toStrictEqual(
+    new StoreError('No activity'),
+  );
+});
+
+test("manage opens the store's page for the subscription", async () => {
+  await phone('android').billing.manage('vip');
+
+  expect(iap.deepLinkToSubscriptions).toHaveBeenCalledWith({
+    skuAndroid: 'vip_monthly',
+    packageNameAndroid: 'example.app',
+  });
+});

@@ -1,12 +1,11 @@
+import { removeBuiltInsMissingInHermes } from '../../test/hermes-built-ins';
 import { LANGUAGES } from './languages';
 import { createTranslator } from './translator';
 
 const { PluralRules } = Intl;
 
-// Hermes has neither Intl.PluralRules nor Intl.Locale.
 beforeAll(() => {
-  delete Intl.PluralRules;
-  delete Intl.Locale;
+  removeBuiltInsMissingInHermes();
   require('./plural-rules');
 });
 

@@ -20,7 +20,7 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     tools:replace="android:supportsRtl">
 
-    <!-- singleTask would cancel a purchase whose buyer leaves for a banking app and comes back. -->
+    <!-- Not singleTask, which cancels a purchase when the user switches to a banking app and returns. -->
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
