@@ -90,7 +90,7 @@ export const notifyFromGoogle = endpoint({
   path: '/entitlements/notifications/google',
   summary: "Google Play's real-time notification, pushed by Pub/Sub with its own bearer token",
   access: 'public',
-  body: v.object({ message: v.object({ data: v.optional(v.string(), '') }) }),
+  body: v.object({ message: v.object({ data: v.optional(v.pipe(v.string(), v.base64()), '') }) }),
   errors: ['invalid_signature', 'store_unavailable'],
 });
 

@@ -9,7 +9,9 @@ const MAX_AGE_MS = 24 * 3_600_000;
 /** Anybody can name an unknown key, so that alone fetches no more often than this. */
 const COOLDOWN_MS = 30_000;
 
-const KeyList = v.object({ keys: v.array(v.object({ keyId: v.number(), pem: v.string() })) });
+const KeyList = v.object({
+  keys: v.pipe(v.array(v.object({ keyId: v.number(), pem: v.string() })), v.nonEmpty()),
+});
 
 /** Looks up AdMob's public keys by id. */
 export function adMobKeys({

@@ -25,7 +25,8 @@ export function adMob(adUnitIds: string[], outside: Outside): AdNetwork {
   return {
     async confirmedBy(query) {
       const [, content, signature, keyId] = CALLBACK.exec(query) ?? [];
-      if (!content || !signature || !keyId) throw new ApiError('invalid_signature');
+      if (!content || !signature || !keyId)
+        throw new ApiError('invalid_signature', { field: 'query.signature' });
 
       // Google signs the decoded text, so the fields are read from that too.
       const signed = percentDecode(content.replaceAll('+', ' '));
@@ -34,7 +35,7 @@ export function adMob(adUnitIds: string[], outside: Outside): AdNetwork {
         !key ||
         !verify('sha256', Buffer.from(signed), key, Buffer.from(signature, 'base64url'))
       ) {
-        throw new ApiError('invalid_signature');
+        throw new ApiError('invalid_signature', { field: 'query.signature' });
       }
 
       const fields = parse(signed, '&', '=', { decodeURIComponent: (text) => text, maxKeys: 0 });

@@ -92,7 +92,8 @@ export function appStoreEnvironment(
     verifier,
     async read(id) {
       try {
-        const { data: groups = [] } = await client.getAllSubscriptionStatuses(id);
+        const { data: groups } = await client.getAllSubscriptionStatuses(id);
+        if (!groups) throw new Error('The subscription status response has no "data" field');
         const latest = groups
           .flatMap((group) => group.lastTransactions ?? [])
           .find(({ originalTransactionId }) => originalTransactionId === id);

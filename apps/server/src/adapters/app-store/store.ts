@@ -33,7 +33,7 @@ export function appStore(settings: AppStoreSettings, outside: Outside): Store {
         const { data } = await verifier.verifyAndDecodeNotification(signedPayload);
         return data?.signedTransactionInfo;
       }).catch(() => {
-        throw new ApiError('invalid_signature');
+        throw new ApiError('invalid_signature', { field: 'body.signedPayload' });
       }),
 
     async read(purchaseId) {

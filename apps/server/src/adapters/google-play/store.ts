@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error.ts';
 import type { Store } from '../../ports/store.ts';
 import { googleClaims } from '../google-identity.ts';
 import { OUTSIDE_TIMEOUT_MS, type Outside } from '../outside.ts';
-import { toSubscription } from './subscription.ts';
+import { Purchase, toSubscription } from './subscription.ts';
 
 export interface GooglePlaySettings {
   packageName: string;
@@ -64,7 +64,7 @@ export function googlePlay(
       });
       // Any Google account can have a token made out to our audience, so the sender counts too.
       if (claims?.email !== push.email || claims.email_verified !== true) {
-        throw new ApiError('invalid_signature');
+        throw new ApiError('invalid_signature', { field: 'headers.authorization' });
       }
       const { success, output } = v.safeParse(Notification, data);
       if (!success || output.packageName !== packageName) return null;
@@ -79,8 +79,10 @@ export function googlePlay(
           { validateStatus: (code) => code === 200 || NO_SUCH_PURCHASE.has(code) },
         )
         .catch(outage);
-      const subscription = status === 200 ? toSubscription(data) : null;
-      if (!subscription || data.acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING') {
+      if (status !== 200) return null;
+      const purchase = await v.parseAsync(Purchase, data).catch(outage);
+      const subscription = toSubscription(purchase);
+      if (!subscription || purchase.acknowledgementState !== 'ACKNOWLEDGEMENT_STATE_PENDING') {
         return subscription;
       }
       return {

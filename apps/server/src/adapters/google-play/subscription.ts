@@ -1,9 +1,34 @@
 import { tierOfProduct } from '@fmp/contract/entitlements';
-import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
+import { Instant } from '@fmp/contract/primitives';
+import * as v from 'valibot';
 import type { Subscription } from '../../ports/store.ts';
 
-type Purchase = androidpublisher_v3.Schema$SubscriptionPurchaseV2;
-type LineItem = androidpublisher_v3.Schema$SubscriptionPurchaseLineItem;
+const OptionalString = v.nullish(v.string());
+const OptionalObject = v.nullish(v.object({}));
+const Buyer = v.nullish(v.object({ obfuscatedExternalAccountId: OptionalString }));
+
+const LineItem = v.object({
+  productId: OptionalString,
+  expiryTime: v.nullish(Instant),
+  latestSuccessfulOrderId: OptionalString,
+  offerPhase: v.nullish(v.object({ freeTrial: OptionalObject })),
+});
+type LineItem = v.InferOutput<typeof LineItem>;
+
+/** The fields of `SubscriptionPurchaseV2` that are read. Google's client validates none. */
+export const Purchase = v.object({
+  subscriptionState: v.string(),
+  acknowledgementState: OptionalString,
+  lineItems: v.array(LineItem),
+  linkedPurchaseToken: OptionalString,
+  externalAccountIdentifiers: Buyer,
+  outOfAppPurchaseContext: v.nullish(
+    v.object({ expiredPurchaseToken: OptionalString, expiredExternalAccountIdentifiers: Buyer }),
+  ),
+  canceledStateContext: v.nullish(v.object({ replacementCancellation: OptionalObject })),
+  testPurchase: OptionalObject,
+});
+type Purchase = v.InferOutput<typeof Purchase>;
 
 const STATES: Record<string, Subscription['state']> = {
   SUBSCRIPTION_STATE_ACTIVE: 'renewing',
@@ -20,7 +45,7 @@ function ownedUntil({ latestSuccessfulOrderId, expiryTime }: LineItem): number {
 }
 
 export function toSubscription(purchase: Purchase): Subscription | null {
-  const [item] = (purchase.lineItems ?? []).toSorted((a, b) => ownedUntil(b) - ownedUntil(a));
+  const [item] = purchase.lineItems.toSorted((a, b) => ownedUntil(b) - ownedUntil(a));
   const tier = tierOfProduct(item?.productId);
   if (!item || !tier) return null;
 
@@ -30,7 +55,7 @@ export function toSubscription(purchase: Purchase): Subscription | null {
   const isReplaced = purchase.canceledStateContext?.replacementCancellation != null;
   return {
     tier,
-    state: STATES[purchase.subscriptionState ?? ''] ?? (isReplaced ? 'replaced' : 'ended'),
+    state: STATES[purchase.subscriptionState] ?? (isReplaced ? 'replaced' : 'ended'),
     periodEndsAt: new Date(item.expiryTime ?? 0),
     isTrial: item.offerPhase?.freeTrial != null,
     isTest: purchase.testPurchase != null,
