@@ -9,6 +9,7 @@ export const AD_UNIT_ID: string = `ca-app-pub-0000000000000000/${AD_UNIT}`;
 
 /** Plays AdMob's server side: it publishes a key, and really signs callbacks with it. */
 export interface AdMobStandIn {
+  publicKey: { keyId: number; pem: string };
   fetch: typeof fetch;
   /** The query of a callback about a new transaction on our ad unit, unless the fields differ. */
   callback(viewer: { userId: string; ticketId: string }, fields?: Record<string, string>): string;
@@ -16,9 +17,10 @@ export interface AdMobStandIn {
 
 export function createAdMobStandIn(clock: Clock, keyId: number = 4_000_000_001): AdMobStandIn {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const pem = publicKey.export({ type: 'spki', format: 'pem' });
+  const pem = publicKey.export({ type: 'spki', format: 'pem' }).toString();
 
   return {
+    publicKey: { keyId, pem },
     fetch: fetchFrom(
       express().get('/www.gstatic.com/admob/reward/verifier-keys.json', (_request, response) => {
         response.json({ keys: [{ keyId, pem }] });

@@ -1,5 +1,6 @@
 import { createPublicKey, randomUUID } from 'node:crypto';
 import { notifyFromApple, PRODUCT_IDS } from '@fmp/contract/entitlements';
+import type { AppStoreSettings } from '@fmp/server/adapters/app-store/environment';
 import { appStore } from '@fmp/server/adapters/app-store/store';
 import { found } from '@fmp/server/http/api-error';
 import type { Services } from '@fmp/server/services';
@@ -23,10 +24,14 @@ const IN_APPLE_TERMS: Partial<Record<Sale['status'], [number, string]>> = {
   refunded: [5, 'REFUND'],
 };
 
+export interface AppStoreStandIn extends StoreStandIn, AppleSigner {
+  settings: AppStoreSettings;
+}
+
 export function createAppStoreStandIn(
   services: Pick<Services, 'db' | 'clock'>,
   environment: keyof typeof HOSTS = 'Production',
-): StoreStandIn & AppleSigner {
+): AppStoreStandIn {
   const { clock } = services;
   const { bundleId } = APP;
   const ledger = createLedger(services, { name: `apple${environment}`, keepsIdOnChange: true });
@@ -83,19 +88,19 @@ export function createAppStoreStandIn(
       data: [{ subscriptionGroupIdentifier: '1', lastTransactions }],
     });
   };
-  const server = express()
+  const app = express()
     .use((request, response, next) =>
       apple.trouble ? apple.trouble(request, response, next) : next(),
     )
     .get('/:host/inApps/v1/subscriptions/:id', statuses);
 
-  const apple: StoreStandIn & AppleSigner = {
+  const settings = { ...APP, privateKey, rootCertificate: signer.rootCertificate };
+  const apple: AppStoreStandIn = {
     ...ledger,
     ...signer,
-    adapter: appStore(
-      { ...APP, privateKey, rootCertificate: signer.rootCertificate },
-      { fetch: fetchFrom(server), clock },
-    ),
+    app,
+    settings,
+    adapter: appStore(settings, { fetch: fetchFrom(app), clock }),
     async receipt(id) {
       const { signedTransactionInfo } = await signedState(found(await ledger.find(id)));
       return { store: 'apple', token: signedTransactionInfo };

@@ -80,7 +80,7 @@ export function createGooglePlayStandIn(
 ): StoreStandIn {
   const { clock } = services;
   const ledger = createLedger(services, { name: 'google', keepsIdOnChange: false });
-  const server = express()
+  const app = express()
     .use((request, response, next) =>
       play.trouble ? play.trouble(request, response, next) : next(),
     )
@@ -92,10 +92,11 @@ export function createGooglePlayStandIn(
 
   const play: StoreStandIn = {
     ...ledger,
+    app,
     adapter: googlePlay(
       { packageName: PACKAGE_NAME, serviceAccount, push: PUSH },
       createLocalJWKSet(google.publicKeys),
-      { fetch: fetchFrom(server), clock },
+      { fetch: fetchFrom(app), clock },
     ),
     receipt: async (token) => ({ store: 'google', token }),
     async notification(apiUrl, purchaseToken) {

@@ -19,9 +19,12 @@ export interface GoogleStandIn {
   sign(claims: JWTPayload): Promise<string>;
 }
 
-export async function createGoogleStandIn(clock: Clock): Promise<GoogleStandIn> {
+export async function createGoogleStandIn(
+  clock: Clock,
+  keyId: string = 'stand-in',
+): Promise<GoogleStandIn> {
   const { publicKey, privateKey } = await generateKeyPair('RS256', { extractable: true });
-  const header = { alg: 'RS256', kid: 'stand-in' };
+  const header = { alg: 'RS256', kid: keyId };
   return {
     publicKeys: { keys: [{ ...(await exportJWK(publicKey)), ...header, use: 'sig' }] },
     privateKey: await exportPKCS8(privateKey),

@@ -1,10 +1,12 @@
 import type { Receipt } from '@fmp/contract/entitlements';
 import type { Store } from '@fmp/server/ports/store';
-import type { RequestHandler } from 'express';
+import type { Express, RequestHandler } from 'express';
 import type { Ledger } from './store-ledger.ts';
 
 /** Plays a store: a local server that speaks its protocol, behind the server's real adapter. */
 export interface StoreStandIn extends Ledger {
+  /** Serves the store's `https://host/path` as `/host/path`. */
+  app: Express;
   adapter: Store;
   /** What a phone would hold for this sale. */
   receipt(id: string): Promise<Receipt>;

@@ -1,6 +1,6 @@
 import { listen } from '@fmp/server/http/listen';
 import type { Clock } from '@fmp/server/ports/clock';
-import express from 'express';
+import express, { type Express } from 'express';
 import { LOOPBACK } from '../backend.ts';
 
 const KEY = 'local-key';
@@ -21,6 +21,7 @@ export interface FixtureRow {
 type Answer = unknown[] | { status?: number; body: string | Buffer };
 
 export interface ApiFootballServer {
+  app: Express;
   url: string;
   key: string;
   plan: { day: number; minute: number };
@@ -126,6 +127,7 @@ export async function startApiFootball(clock: Clock): Promise<ApiFootballServer>
 
   const server = await listen(app, { port: 0, host: LOOPBACK });
   const provider: ApiFootballServer = {
+    app,
     url: `http://${LOOPBACK}:${server.port}`,
     key: KEY,
     plan: { day: 7500, minute: 300 },

@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { isIP, isIPv4 } from 'node:net';
 import * as v from 'valibot';
+import { DEFAULT_POOL_SIZE } from './db/connection.ts';
 import { CommaList, DatabaseUrl, integerBetween, Port, port } from './environment.ts';
 import { ExplainedError } from './explained-error.ts';
 import { DEFAULT_RATE_LIMITS } from './http/rate-limit.ts';
@@ -39,6 +40,7 @@ const ServiceAccount = v.object({ client_email: v.string(), private_key: v.strin
 /** The settings of a deployment. None of them can turn a stand-in on. */
 export const Config = v.object({
   DATABASE_URL: DatabaseUrl,
+  DATABASE_POOL_SIZE: v.optional(integerBetween(4, 100), String(DEFAULT_POOL_SIZE)),
   TOKEN_SECRET: v.pipe(v.string(), v.minLength(32, 'must be at least 32 characters')),
   GOOGLE_CLIENT_IDS: CommaList,
   LOG_LEVEL: v.optional(v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),

@@ -85,6 +85,8 @@ test.each([
     { APP_STORE_KEY_ID: '', APP_STORE_APP_ID: '' },
     'APP_STORE_APP_ID, APP_STORE_KEY_ID must be set',
   ],
+  [{ TRUSTED_PROXIES: '10.0.0.1,10.0.0.0/33' }, 'TRUSTED_PROXIES must list'],
+  [{ RATE_LIMIT_PER_USER: '0' }, 'RATE_LIMIT_PER_USER must be an integer from 1'],
   [{ OPERATOR_EMAIL: '' }, 'OPERATOR_EMAIL must be set'],
   [{ GOOGLE_PLAY_KEY_FILE: join(folder, 'absent') }, 'GOOGLE_PLAY_KEY_FILE must be the path of'],
   [{ APP_STORE_ROOT_FILE: OPTIONAL.APP_STORE_KEY_FILE }, 'APP_STORE_ROOT_FILE must be the path of'],

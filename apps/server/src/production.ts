@@ -73,7 +73,7 @@ export async function productionServices(
   timeoutMs: number,
 ): Promise<Services & Connection> {
   const real = adapters(config);
-  const connection = await connect(config.DATABASE_URL, timeoutMs);
+  const connection = await connect(config.DATABASE_URL, timeoutMs, config.DATABASE_POOL_SIZE);
   await claimDatabase(connection.db, 'production');
   const log = pino({ level: config.LOG_LEVEL });
   warnOfAbsent(real, log);

@@ -17,7 +17,12 @@ await runEntry(async () => {
   if (!key) log.warn('API_FOOTBALL_KEY is not set, so matches come only from imports');
 
   const jobs = allJobs(services, key ? apiFootball({ key, url, log }) : undefined);
-  const worker = await startWorker({ databaseUrl: config.DATABASE_URL, jobs, log });
+  const worker = await startWorker({
+    databaseUrl: config.DATABASE_URL,
+    jobs,
+    log,
+    onConnectionLost: services.resetPool,
+  });
   onShutdown(async () => {
     await worker.stop();
     await services.close();

@@ -27,7 +27,7 @@ export async function announce(q: Queries, topic: Topic, ids?: string[]): Promis
   }
 }
 
-export function listenForChanges(config: pg.ClientConfig): Changes {
+export function listenForChanges(config: pg.ClientConfig, onConnectionLost: () => void): Changes {
   const listeners = new EventEmitter().setMaxListeners(0);
   let client: pg.Client | undefined;
   let heardUpTo = Number.NEGATIVE_INFINITY;
@@ -64,6 +64,7 @@ export function listenForChanges(config: pg.ClientConfig): Changes {
       heardUpTo = startedAt;
     } catch (error) {
       void close();
+      onConnectionLost();
       throw error;
     } finally {
       pendingTrip = undefined;

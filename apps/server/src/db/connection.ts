@@ -2,22 +2,31 @@ import pg from 'pg';
 import { ExplainedError } from '../explained-error.ts';
 import { type Changes, listenForChanges } from './changes.ts';
 import { createDatabase, type Database } from './database.ts';
+import { Pool } from './pool.ts';
 
 /** The API gives up on the database after this long, and answers 503. */
 export const REQUEST_TIMEOUT_MS = 5000;
 /** Jobs and operator commands may work through whole seasons. */
 export const BATCH_TIMEOUT_MS = 10 * 60_000;
 
+export const DEFAULT_POOL_SIZE = 10;
+
 const UNDEFINED_TABLE = '42P01';
 
 export interface Connection {
   db: Database;
   changes: Changes;
+  /** See `Pool.resetConnections`. */
+  resetPool: () => void;
   close(): Promise<void>;
 }
 
 /** Connects to a migrated database, or explains why it cannot. */
-export async function connect(connectionString: string, timeoutMs: number): Promise<Connection> {
+export async function connect(
+  connectionString: string,
+  timeoutMs: number,
+  poolSize: number = DEFAULT_POOL_SIZE,
+): Promise<Connection> {
   const config: pg.ClientConfig = {
     connectionString,
     connectionTimeoutMillis: REQUEST_TIMEOUT_MS,
@@ -27,10 +36,7 @@ export async function connect(connectionString: string, timeoutMs: number): Prom
     // Frees the locks of a process that was cut off in mid-transaction.
     idle_in_transaction_session_timeout: timeoutMs,
   };
-  const pool = new pg.Pool(config);
-  // A connection that breaks is dropped from the pool, and any query on it rejects by itself.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', () => {}));
+  const pool = new Pool({ ...config, max: poolSize });
 
   try {
     await pool.query('select from "Setting" limit 0');
@@ -42,10 +48,12 @@ export async function connect(connectionString: string, timeoutMs: number): Prom
   }
 
   const db = createDatabase(pool, timeoutMs);
-  const changes = listenForChanges(config);
+  const resetPool = (): void => pool.resetConnections();
+  const changes = listenForChanges(config, resetPool);
   return {
     db,
     changes,
+    resetPool,
     async close() {
       await Promise.all([db.close(), changes.close()]);
       await pool.end();

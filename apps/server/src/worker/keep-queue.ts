@@ -40,6 +40,7 @@ interface KeeperOptions extends Pick<Services, 'log'> {
   /** The names of the jobs that it is running. */
   running: Set<string>;
   signal: AbortSignal;
+  onConnectionLost: () => void;
 }
 
 async function sweepOn(
@@ -90,6 +91,7 @@ export async function keepQueue(options: KeeperOptions): Promise<void> {
       await sweepOn(client, { ...options, signal: AbortSignal.any([signal, broken.signal]) });
     } catch (error) {
       log.warn({ err: error }, 'cannot reach the job queue');
+      options.onConnectionLost();
       await pause(signal);
     } finally {
       await client.end();

@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
 import { runSql } from '@fmp/dev/postgres';
 import { throwawayDatabase } from '@fmp/dev/testing/throwaway-database';
+import { waitUntil } from '@fmp/dev/testing/wait-until';
 import pg from 'pg';
 import { pino } from 'pino';
 import { beforeEach, expect, inject, onTestFinished, test, vi } from 'vitest';
@@ -12,7 +13,6 @@ import { startWorker } from './start-worker.ts';
 import { troubledJobs } from './troubled-jobs.ts';
 
 const log = pino({ level: 'silent' });
-const until = (condition) => vi.waitUntil(condition, { timeout: 50_000 });
 
 let databaseUrl;
 beforeEach(async () => {
@@ -42,7 +42,7 @@ test('two workers never run a job side by side, however long it takes', async ()
 
   // The first run outlasts several looks for dead workers.
   for (const [turn, duration] of [6500, 300, 300, 300].entries()) {
-    await until(() => runs.length > turn);
+    await waitUntil(() => runs.length > turn);
     await setTimeout(duration);
     expect(runs).toHaveLength(turn + 1);
     runs[turn].send('finish');
@@ -52,12 +52,12 @@ test('two workers never run a job side by side, however long it takes', async ()
 test('the job of a killed worker is taken over without waiting for its next turn', async () => {
   const runs = [];
   const first = await forkWorker(3600, (child) => runs.push(child));
-  await until(() => runs.length === 1);
+  await waitUntil(() => runs.length === 1);
   const second = await forkWorker(3600, (child) => runs.push(child));
 
   first.kill('SIGKILL');
 
-  await until(() => runs.length === 2);
+  await waitUntil(() => runs.length === 2);
   expect(runs.map(({ pid }) => pid)).toEqual([first.pid, second.pid]);
 });
 
@@ -66,7 +66,7 @@ test('a restart repeats nothing, and a long stop is made up for with one run', a
   async function runAWhile() {
     const quick = { name: 'quick', everySeconds: 0.1, run: vi.fn() };
     const worker = await startWorker({ databaseUrl, jobs: [hourly, quick], log });
-    await until(() => quick.run.mock.calls.length >= 3);
+    await waitUntil(() => quick.run.mock.calls.length >= 3);
     await worker.stop();
   }
 
@@ -92,7 +92,7 @@ test('slow jobs keep no other waiting', async () => {
   }));
   await work(...slow, quick);
 
-  await until(() => quick.run.mock.calls.length >= 3);
+  await waitUntil(() => quick.run.mock.calls.length >= 3);
 
   gate.abort();
   for (const { run } of slow) expect(run).toHaveBeenCalledTimes(1);
@@ -106,11 +106,11 @@ test('a failing job is reported, and retried within its period until it works', 
   await work({ name: 'unlucky', everySeconds: 0.1, run });
 
   // Left to grow, the waits before a sixth attempt would add up to four minutes.
-  await until(() => run.mock.calls.length >= 6);
+  await waitUntil(() => run.mock.calls.length >= 6);
   expect(await troubledJobs(connection.db)).toMatchObject([{ name: 'unlucky', error: 'No luck' }]);
 
   run.mockResolvedValue();
-  await until(async () => (await troubledJobs(connection.db)).length === 0);
+  await waitUntil(async () => (await troubledJobs(connection.db)).length === 0);
 });
 
 test('carries on after losing every connection', async () => {
@@ -139,8 +139,8 @@ test('books a job again that a living worker locked but never received', async (
   await queue.connect();
   onTestFinished(() => queue.end());
 
-  await until(() => run.mock.settledResults[0]?.type === 'fulfilled');
-  await until(async () => {
+  await waitUntil(() => run.mock.settledResults[0]?.type === 'fulfilled');
+  await waitUntil(async () => {
     const locked = await queue.query(`
       update graphile_worker._private_jobs
       set locked_by = (select id from pool), locked_at = now() - interval '1 minute'
