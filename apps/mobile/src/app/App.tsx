@@ -1,5 +1,6 @@
 import type { i18n } from 'i18next';
 import { type ReactElement, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { AccountCache } from '../api/AccountCache';
 import { followDeviceState } from '../api/connectivity';
@@ -9,7 +10,7 @@ import { SessionContext, useUserId } from '../api/use-session';
 import { SignInScreen } from '../features/sign-in/SignInScreen';
 import { restoreTranslator } from '../i18n/restore-translator';
 import { type Services, ServicesContext } from '../ports/services';
-import { CrashGuard } from './CrashGuard';
+import { CrashFallback, CrashGuard } from './CrashGuard';
 import { Look } from './Look';
 import { Navigator } from './Navigator';
 
@@ -44,7 +45,9 @@ export function App({ services }: { services: Services }): ReactElement {
         <Look>
           {translator && (
             <I18nextProvider i18n={translator}>
-              <Gate />
+              <ErrorBoundary FallbackComponent={CrashFallback}>
+                <Gate />
+              </ErrorBoundary>
             </I18nextProvider>
           )}
         </Look>

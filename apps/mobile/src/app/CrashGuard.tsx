@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
 
-function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
+export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="main" style={[layout.fill, layout.centred]}>
@@ -20,7 +20,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-/** Shows a way back instead of a blank app. Saved data may be what broke it, so that is fetched anew. */
+/** Shows a way back instead of a blank app. */
 export function CrashGuard({
   onLeave,
   children,
@@ -30,13 +30,14 @@ export function CrashGuard({
 }): ReactElement {
   const client = useQueryClient();
 
-  function recover(): void {
-    void client.resetQueries();
+  function recoverFromCrash(): void {
+    // Cached data may have caused the error, but offline it is the only copy.
+    if (onlineManager.isOnline()) void client.resetQueries();
     onLeave?.();
   }
 
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onReset={recover}>
+    <ErrorBoundary FallbackComponent={CrashFallback} onReset={recoverFromCrash}>
       {children}
     </ErrorBoundary>
   );

@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult, useIsRestoring } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
@@ -31,10 +31,11 @@ export function QueryStatus({ query, staleSince }: Props): ReactElement | null {
   const { t } = useTranslation(['common', 'errors']);
   const format = useFormat();
   const isOnline = useIsOnline();
+  const isRestoring = useIsRestoring();
   const retry = { label: t('retry'), busy: query.isFetching, onPress: () => void query.refetch() };
 
   if (query.data === undefined) {
-    if (!isOnline)
+    if (!isOnline && !isRestoring)
       return <EmptyState icon="wifi-off" title={t('offline.title')} hint={t('offline.hint')} />;
     if (!query.error) return <Skeleton />;
     return (
@@ -47,20 +48,18 @@ export function QueryStatus({ query, staleSince }: Props): ReactElement | null {
     );
   }
 
-  if (!isOnline || query.error) {
-    const time = format.moment(staleSince ?? query.dataUpdatedAt);
-    return isOnline ? (
-      <Banner icon="cloud-alert-outline" message={t('saved.serverDown', { time })} action={retry} />
-    ) : (
-      <Banner icon="wifi-off" message={t('saved.offline', { time })} />
-    );
-  }
-  return staleSince ? (
-    <Banner
-      icon="clock-alert-outline"
-      message={t('saved.feedStale', { time: format.moment(staleSince) })}
-    />
-  ) : null;
+  if (isOnline && !query.error && !staleSince) return null;
+  const time = format.moment(staleSince ?? query.dataUpdatedAt);
+  if (!isOnline) return <Banner icon="wifi-off" message={t('saved.offline', { time })} />;
+  if (!query.error)
+    return <Banner icon="clock-alert-outline" message={t('saved.feedStale', { time })} />;
+
+  const problem = problemOf(query.error);
+  const message =
+    problem === 'unavailable'
+      ? t('saved.serverDown', { time })
+      : t('saved.requestFailed', { reason: t(`errors:${problem}`), time });
+  return <Banner icon="cloud-alert-outline" message={message} action={retry} />;
 }
 
 /** Pull to refresh. It spins only for a pull, never for a poll. */

@@ -27,6 +27,7 @@ export const common = {
   saved: {
     offline: 'Offline. Last updated {{time}}',
     serverDown: 'Our server is not answering. Last updated {{time}}',
+    requestFailed: '{{reason}} Last updated {{time}}',
     feedStale: 'Live data is delayed. Scores as of {{time}}',
   },
   crash: {

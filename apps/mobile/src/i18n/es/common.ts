@@ -30,6 +30,7 @@ export const common: Catalogue['common'] = {
   saved: {
     offline: 'Sin conexión. Última actualización: {{time}}',
     serverDown: 'El servidor no responde. Última actualización: {{time}}',
+    requestFailed: '{{reason}} Última actualización: {{time}}',
     feedStale: 'Los datos en directo llegan con retraso. Últimos marcadores: {{time}}',
   },
   crash: {

@@ -30,6 +30,7 @@ export const common: Catalogue['common'] = {
   saved: {
     offline: 'Hors ligne. Dernière mise à jour : {{time}}',
     serverDown: 'Le serveur ne répond pas. Dernière mise à jour : {{time}}',
+    requestFailed: '{{reason}} Dernière mise à jour : {{time}}',
     feedStale: 'Le direct a du retard. Derniers scores reçus : {{time}}',
   },
   crash: {

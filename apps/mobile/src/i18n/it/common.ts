@@ -29,6 +29,7 @@ export const common: Catalogue['common'] = {
   saved: {
     offline: 'Offline. Ultimo aggiornamento: {{time}}',
     serverDown: 'Il server non risponde. Ultimo aggiornamento: {{time}}',
+    requestFailed: '{{reason}} Ultimo aggiornamento: {{time}}',
     feedStale: 'I dati in diretta sono in ritardo. Ultimi risultati: {{time}}',
   },
   crash: {

@@ -29,6 +29,7 @@ export const common: Catalogue['common'] = {
   saved: {
     offline: 'Sem conexão. Última atualização: {{time}}',
     serverDown: 'O servidor não responde. Última atualização: {{time}}',
+    requestFailed: '{{reason}} Última atualização: {{time}}',
     feedStale: 'Os dados ao vivo estão atrasados. Últimos placares: {{time}}',
   },
   crash: {

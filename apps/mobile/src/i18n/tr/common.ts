@@ -29,6 +29,7 @@ export const common: Catalogue['common'] = {
   saved: {
     offline: 'Çevrimdışı. Son güncelleme: {{time}}',
     serverDown: 'Sunucumuz yanıt vermiyor. Son güncelleme: {{time}}',
+    requestFailed: '{{reason}} Son güncelleme: {{time}}',
     feedStale: 'Canlı veri gecikiyor. Skorların zamanı: {{time}}',
   },
   crash: {
