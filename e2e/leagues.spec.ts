@@ -30,7 +30,7 @@ test.describe('the list', () => {
       ['kasimpasa', [/^Kasımpaşa/]],
       ['istanbul', [/^İstanbul/]],
       ['SERIE ACORES', [/^Série/]],
-      ['premier', [/Egypt$/, /England$/]],
+      ['premier', [/England$/, /Egypt$/]],
       ['england prem', [/England$/]],
       ['nowhere', []],
     ]) {

@@ -10,7 +10,9 @@
       html, body, #root { height: 100%; margin: 0; }
       #root { display: flex; }
       /* Inter is at least as wide as Roboto and San Francisco, and the same on every machine. */
-      body [dir], body input[class] { font-family: Inter, sans-serif; }
+      body [dir], body input[class] { font-family: Hyphen, Inter, sans-serif; }
+      /* Unlike those fonts, Inter widens its hyphen along with tabular figures. */
+      @font-face { font-family: Hyphen; src: local(Arial), local("Liberation Sans"); unicode-range: U+2D; }
     </style>
   </head>
   <body>

@@ -6,8 +6,8 @@ import it from 'i18n-iso-countries/langs/it.json';
 import pt from 'i18n-iso-countries/langs/pt.json';
 import tr from 'i18n-iso-countries/langs/tr.json';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLocale } from './languages';
+import { catalogues } from './translator';
 
 // Hermes has no Intl.DisplayNames.
 const NAMES: Record<Locale, { countries: Record<string, string | string[]> }> = {
@@ -21,14 +21,13 @@ const NAMES: Record<Locale, { countries: Record<string, string | string[]> }> = 
 
 /** Names a league's country. The catalogue has football's own nations and the everyday names. */
 export function useCountryName(): (code: string) => string {
-  const { t } = useTranslation();
-  const { countries } = NAMES[useLocale()];
+  const locale = useLocale();
   return useCallback(
     (code) => {
-      const own: Record<string, string> = t('countries', { returnObjects: true });
-      const [name = code] = [own[code] ?? countries[code]].flat();
-      return name;
+      const overrides: Record<string, string> = catalogues[locale].common.countries;
+      const names = overrides[code] ?? NAMES[locale].countries[code];
+      return (Array.isArray(names) ? names[0] : names) ?? code;
     },
-    [t, countries],
+    [locale],
   );
 }

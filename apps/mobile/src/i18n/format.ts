@@ -38,6 +38,18 @@ function createFormat(locale: string): Format {
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const share = (value: number): string => percentFormat.format(value);
 
+  // On Hermes, `toLocaleString` constructs a native formatter on every call.
+  const defaultFormat = new Intl.NumberFormat(locale);
+  const formatsByDecimals: Record<number, Intl.NumberFormat> = {};
+
+  function formatNumber(value: number, decimals: number = 0): string {
+    formatsByDecimals[decimals] ??= new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+    return formatsByDecimals[decimals].format(value);
+  }
+
   function hedged(whole: number): string {
     if (whole < 1) return `<${share(0.01)}`;
     return whole > 99 ? `>${share(0.99)}` : share(whole / 100);
@@ -55,13 +67,9 @@ function createFormat(locale: string): Format {
   const time = (when: When): string => date(when, DateTime.TIME_24_SIMPLE);
 
   return {
-    number: (value, decimals = 0) =>
-      value.toLocaleString(locale, {
-        minimumFractionDigits: decimals,
-        maximumFractionDigits: decimals,
-      }),
+    number: formatNumber,
     signed: (value) =>
-      `${['−', '', '+'][Math.sign(value) + 1]}${Math.abs(value).toLocaleString(locale)}`,
+      `${['−', '', '+'][Math.sign(value) + 1]}${defaultFormat.format(Math.abs(value))}`,
     share,
     percent: (chance) => hedged(Math.round(chance * 100)),
     percents: (chances) => wholePercents(chances).map(hedged),

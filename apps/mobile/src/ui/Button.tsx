@@ -46,7 +46,13 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
-      <Text variant={fill ? 'heading' : 'strong'} tone={tone} align="center" style={layout.shrink}>
+      <Text
+        variant={fill ? 'heading' : 'strong'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={fill && 1.6}
+        style={layout.shrink}
+      >
         {label}
       </Text>
     </Tap>

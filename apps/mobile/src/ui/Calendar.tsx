@@ -10,6 +10,9 @@ import { IconButton, Tap } from './Tap';
 import { Text } from './Text';
 import { SMALL_RADIUS, TOUCH, usePalette } from './theme';
 
+/** Seven days share one row. */
+const MAX_DAY_FONT_SCALE = 1.6;
+
 interface DayProps {
   date: string;
   /** Above the day's number. */
@@ -32,11 +35,19 @@ export function DayButton({ date, caption, isChosen, disabled, onPress }: DayPro
       style={[layout.centred, styles.day, isChosen && { backgroundColor: primary }]}
     >
       {caption !== undefined && (
-        <Text variant="caption" tone={isChosen ? 'onPrimary' : 'muted'}>
+        <Text
+          variant="caption"
+          tone={isChosen ? 'onPrimary' : 'muted'}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+        >
           {caption}
         </Text>
       )}
-      <Text variant="strong" tone={isChosen ? 'onPrimary' : 'text'}>
+      <Text
+        variant="strong"
+        tone={isChosen ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      >
         {Number(date.slice(8))}
       </Text>
     </Tap>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { useLocale } from '../i18n/languages';
+import { getClubInitials } from './club-initials';
 import { layout } from './layout';
 
 /** All dark enough for white letters. */
@@ -18,17 +20,7 @@ const COLOURS = [
   '#B0356B',
 ];
 
-function initialsOf(name: string): string {
-  const words = name.split(/[\s-]+/).filter((word) => word.length > 2);
-  const [first = name] = words;
-  const letters =
-    words.length > 1
-      ? [first, ...words.slice(-1)].map(([letter]) => letter)
-      : Array.from(first).slice(0, 2);
-  return letters.join('').toUpperCase();
-}
-
-function colourOf(name: string): string | undefined {
+function getClubColour(name: string): string | undefined {
   const hash = Array.from(name).reduce(
     (sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 9973,
     0,
@@ -38,16 +30,17 @@ function colourOf(name: string): string | undefined {
 
 /** A club's initials on a colour of its own. */
 export function Crest({ name, size = 24 }: { name: string; size?: number }): ReactElement {
+  const locale = useLocale();
   const disc = {
     width: size,
     height: size,
     borderRadius: size / 2,
-    backgroundColor: colourOf(name),
+    backgroundColor: getClubColour(name),
   };
   return (
     <View aria-hidden style={[layout.centred, disc]}>
       <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.38 }]}>
-        {initialsOf(name)}
+        {getClubInitials(name, locale)}
       </Text>
     </View>
   );

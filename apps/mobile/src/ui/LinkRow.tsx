@@ -5,6 +5,7 @@ import { layout } from './layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { GAP, GUTTER, RADIUS, type Tone, usePalette } from './theme';
+import { useStackedLayout } from './use-stacked-layout';
 
 interface Props {
   icon: IconName;
@@ -18,6 +19,7 @@ interface Props {
 /** A card that leads somewhere. Several in a flush `Card` make a list. */
 export function LinkRow({ icon, title, detail, tone = 'primary', ...tap }: Props): ReactElement {
   const backgroundColor = usePalette().surface;
+  const isStacked = useStackedLayout();
   return (
     <Tap {...tap} style={[layout.row, styles.row, { backgroundColor }]}>
       <Icon name={icon} tone={tone} />
@@ -25,7 +27,7 @@ export function LinkRow({ icon, title, detail, tone = 'primary', ...tap }: Props
         <Text variant="strong">{title}</Text>
         {detail !== undefined && <Text variant="caption">{detail}</Text>}
       </View>
-      <Icon name="chevron-right" tone="muted" />
+      {!isStacked && <Icon name="chevron-right" tone="muted" />}
     </Tap>
   );
 }

@@ -6,6 +6,7 @@ import { useFormat } from '../i18n/format';
 import { ShareBars } from './chart/ShareBars';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useStackedLayout } from './use-stacked-layout';
 
 const TONES = ['home', 'draw', 'away'] as const;
 const ALIGNMENT = [undefined, 'center', 'right'] as const;
@@ -20,27 +21,34 @@ interface Props {
 export function ResultSplit({ chances, home, away }: Props): ReactElement {
   const { t } = useTranslation();
   const percents = useFormat().percents(chances);
+  const isStacked = useStackedLayout();
   const names = [home, t('draw'), away];
   const bars = useMemo(() => [chances], [chances]);
 
   return (
     <>
-      <View style={styles.figures}>
-        {TONES.map((tone, index) => (
-          <View key={tone} accessible style={layout.fill}>
-            <Text
-              variant="display"
-              tone={tone === 'draw' ? 'muted' : tone}
-              align={ALIGNMENT[index]}
-              maxFontSizeMultiplier={1.1}
-            >
-              {percents[index]}
-            </Text>
-            <Text variant="caption" align={ALIGNMENT[index]}>
-              {names[index]}
-            </Text>
-          </View>
-        ))}
+      <View style={!isStacked && styles.columns}>
+        {TONES.map((tone, index) => {
+          const align = isStacked ? undefined : ALIGNMENT[index];
+          const isFlexible = !isStacked && tone !== 'draw';
+          return (
+            <View key={tone} accessible style={isFlexible && layout.fill}>
+              <Text
+                variant="display"
+                tone={tone === 'draw' ? 'muted' : tone}
+                align={align}
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {percents[index]}
+              </Text>
+              <Text variant="caption" align={align}>
+                {names[index]}
+              </Text>
+            </View>
+          );
+        })}
       </View>
       <ShareBars
         bars={bars}
@@ -53,4 +61,4 @@ export function ResultSplit({ chances, home, away }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

@@ -12,6 +12,13 @@ const variants = StyleSheet.create({
   caption: { fontSize: 13, lineHeight: 18 },
 });
 
+/** Large type grows less than body text does, as in both platforms' own type scales. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof variants, number>> = {
+  display: 1.4,
+  title: 1.6,
+  heading: 1.9,
+};
+
 const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
 
 interface Props extends TextProps {
@@ -25,6 +32,7 @@ export function Text({ variant = 'body', tone, align, style, ...props }: Props):
   const color = usePalette()[tone ?? (variant === 'caption' ? 'muted' : 'text')];
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[variants[variant], styles.figures, { color, textAlign: align }, style]}
     />

@@ -5,6 +5,8 @@ import { GAP, GUTTER } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** Unlike `fill`, it starts from its content's width, so a wrapping parent can move it down. */
+  grow: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   /** Two ends of a line. The second drops below the first when large text leaves no room. */
   spread: {

@@ -27,4 +27,4 @@ export function CreditBadge(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ badge: { paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ badge: { paddingLeft: 2, paddingRight: 10 } });

@@ -3,11 +3,10 @@ import { SIDES } from '@fmp/contract/primitives';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/Card';
-import { Crest } from '../../ui/Crest';
-import { layout } from '../../ui/layout';
+import { ClubRow } from '../../ui/ClubRow';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { GAP } from '../../ui/theme';
@@ -31,13 +30,11 @@ export function AnalysisRow({ analysis }: { analysis: AnalysisSummary }): ReactE
     >
       <Card>
         {SIDES.map((side) => (
-          <View key={side} style={layout.row}>
-            <Crest name={analysis[`${side}Name`]} />
-            <Text style={layout.fill}>{analysis[`${side}Name`]}</Text>
-            <Text variant="strong" tone={side}>
+          <ClubRow key={side} name={analysis[`${side}Name`]}>
+            <Text variant="strong" tone={side} maxFontSizeMultiplier={1.4}>
               {{ home, away }[side]}
             </Text>
-          </View>
+          </ClubRow>
         ))}
         <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
       </Card>

@@ -8,7 +8,7 @@ import { problemOf } from '../../api/problem';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { layout } from '../../ui/layout';
+import { LabelledValue } from '../../ui/LabelledValue';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
 import { RewardStatus } from './RewardStatus';
@@ -17,17 +17,6 @@ import { useWatchVideo } from './use-watch-video';
 
 const { dailyVideos } = PLANS.free;
 const SLOTS = Array.from({ length: dailyVideos }, (_, slot) => slot);
-
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible style={layout.spread}>
-      <Text tone="muted" style={layout.shrink}>
-        {label}
-      </Text>
-      <Text variant="strong">{value}</Text>
-    </View>
-  );
-}
 
 export function VideosToday({
   account,
@@ -57,8 +46,8 @@ export function VideosToday({
             />
           ))}
         </View>
-        <Fact label={t('perVideo')} value={String(creditsPerVideo)} />
-        <Fact label={t('untilReset')} value={useTimeUntil(resetsAt)} />
+        <LabelledValue label={t('perVideo')} value={String(creditsPerVideo)} />
+        <LabelledValue label={t('untilReset')} value={useTimeUntil(resetsAt)} />
       </Card>
       <Button
         icon="play"

@@ -5,7 +5,6 @@ import { Disclaimer } from '../../ui/Disclaimer';
 import { EmptyState } from '../../ui/EmptyState';
 import { Page } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
-import { QuestionPickers } from './QuestionPickers';
 import type { Question } from './question';
 import { RankingList } from './RankingList';
 import { useRanking } from './use-ranking';
@@ -26,10 +25,7 @@ export function FilterScreen({ navigation }: ScreenProps<'Filter'>): ReactElemen
   return (
     <Screen title={t('matches:filter')} footer={<Disclaimer />}>
       {ranking ? (
-        <>
-          <QuestionPickers question={question} onChange={setQuestion} />
-          <RankingList question={question} query={ranking} />
-        </>
+        <RankingList question={question} query={ranking} onChange={setQuestion} />
       ) : (
         <Page>
           <EmptyState

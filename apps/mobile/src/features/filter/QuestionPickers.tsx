@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../ui/layout';
 import { Picker } from '../../ui/Picker';
-import { useMarketWords } from '../markets/use-market-words';
+import { isHandicap, useMarketWords } from '../markets/use-market-words';
 import { possibleOutcomes, type Question, withLine, withMarket } from './question';
 
 interface Props {
@@ -17,11 +17,10 @@ export function QuestionPickers({ question, onChange }: Props): ReactElement {
   const words = useMarketWords();
   const { market, line, outcome } = question;
   const lines = MARKETS[market].lines.filter((value) => value !== null);
-  const isHandicap = lines.some((value) => value < 0);
-  const whose = isHandicap ? `${words.outcome('home')} ` : '';
+  const linePrefix = isHandicap(market) ? `${words.outcome('home')} ` : '';
 
   return (
-    <View style={[layout.toolbar, layout.wrap]}>
+    <View style={layout.wrap}>
       <Picker
         highlighted
         title={t('record:market')}
@@ -32,7 +31,7 @@ export function QuestionPickers({ question, onChange }: Props): ReactElement {
       {line !== null && (
         <Picker
           title={t('line')}
-          options={lines.map((value) => ({ value, label: whose + words.line(market, value) }))}
+          options={lines.map((value) => ({ value, label: linePrefix + words.line(market, value) }))}
           value={line}
           onChange={(next) => onChange(withLine(question, next))}
         />

@@ -4,11 +4,9 @@ import { SIDES } from '@fmp/contract/primitives';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
 import { CardRow, type Position } from '../../ui/CardRow';
-import { Crest } from '../../ui/Crest';
-import { layout } from '../../ui/layout';
+import { ClubRow } from '../../ui/ClubRow';
 import { Text } from '../../ui/Text';
 import { useMatchWords } from '../matches/use-match-words';
 
@@ -41,10 +39,7 @@ export const RankedRow = memo(function RankedRow({
       }
     >
       {SIDES.map((side) => (
-        <View key={side} style={layout.row}>
-          <Crest name={match[side].name} size={22} />
-          <Text style={layout.fill}>{match[side].name}</Text>
-        </View>
+        <ClubRow key={side} name={match[side].name} />
       ))}
       <Text variant="caption">
         <Text variant="label" tone={isInPlay(match) ? 'live' : 'muted'}>

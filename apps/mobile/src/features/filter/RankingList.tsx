@@ -9,6 +9,7 @@ import { QueryList } from '../../ui/QueryList';
 import type { Query } from '../../ui/QueryStatus';
 import { Text } from '../../ui/Text';
 import { useNow } from '../../ui/use-now';
+import { QuestionPickers } from './QuestionPickers';
 import type { Question } from './question';
 import { RankedRow } from './RankedRow';
 import { SwitchRow } from './SwitchRow';
@@ -20,9 +21,10 @@ function isAhead({ status, timeUnknown, kickoffAt }: Match, now: number): boolea
 interface Props {
   question: Question;
   query: Query<Ranking>;
+  onChange: (question: Question) => void;
 }
 
-export function RankingList({ question, query }: Props): ReactElement {
+export function RankingList({ question, query, onChange }: Props): ReactElement {
   const { t } = useTranslation('filter');
   const format = useFormat();
   const now = useNow();
@@ -40,8 +42,8 @@ export function RankingList({ question, query }: Props): ReactElement {
 
   return (
     <QueryList
-      // A new question starts from the top.
-      key={JSON.stringify(question)}
+      scrollResetKey={JSON.stringify(question)}
+      toolbar={<QuestionPickers question={question} onChange={onChange} />}
       query={query}
       staleSince={staleSince}
       data={shown}

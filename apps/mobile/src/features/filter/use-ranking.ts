@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { problemOf } from '../../api/problem';
 import { POLL_MS, useApiQuery } from '../../api/use-api';
 import { useAccount, usePlan } from '../account/use-account';
+import { shareMatchList } from '../matches/share-match-list';
 import { lineQuery } from '../scorecard/queries';
 import type { Question } from './question';
 
@@ -16,7 +17,12 @@ export function useRanking(question: Question): UseQueryResult<Ranking> | undefi
   const ranking = useApiQuery(
     filterMatches,
     { query: { ...lineQuery(question), outcome: question.outcome } },
-    { enabled: isVip, refetchInterval: POLL_MS, subscribed: useIsFocused() },
+    {
+      enabled: isVip,
+      refetchInterval: POLL_MS,
+      subscribed: useIsFocused(),
+      structuralSharing: shareMatchList,
+    },
   );
 
   const { refetch, error } = ranking;

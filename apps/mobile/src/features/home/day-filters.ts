@@ -10,9 +10,10 @@ export function filterDay(matches: Match[], date: string, now: number): Record<D
   const start = DateTime.fromISO(date).toMillis();
   const end = DateTime.fromISO(localDate(date, 1)).toMillis();
   return {
-    today: matches.filter(
-      ({ kickoffAt }) => Date.parse(kickoffAt) >= start && Date.parse(kickoffAt) < end,
-    ),
+    today: matches.filter(({ kickoffAt }) => {
+      const kickoffTime = Date.parse(kickoffAt);
+      return kickoffTime >= start && kickoffTime < end;
+    }),
     soon: matches.filter((match) => isSoon(match, now)),
     live: matches.filter(isInPlay),
   };

@@ -1,4 +1,5 @@
 import { PLANS } from '@fmp/contract/plans';
+import type { Side } from '@fmp/contract/primitives';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import type { Query } from '../../ui/QueryStatus';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useAccount } from '../account/use-account';
+import { formatFixture } from '../matches/use-match-words';
 
 /** Undefined on a plan without a limit. */
 function useMatchesLeft(): number | undefined {
@@ -19,7 +21,7 @@ function useMatchesLeft(): number | undefined {
 
 interface Props {
   title: string;
-  query: Query;
+  query: Query<Record<Side, { name: string }>>;
   children: ReactNode;
 }
 
@@ -47,13 +49,14 @@ export function CountedScreen({ title, query, children }: Props): ReactElement {
     );
   }
 
+  const subtitle = query.data && formatFixture(query.data.home.name, query.data.away.name);
   const footer = left !== undefined && (
     <Text variant="caption" align="center" maxFontSizeMultiplier={1.4}>
       {t('quota.left', { count: left })}
     </Text>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} subtitle={subtitle} footer={footer}>
       {children}
     </Screen>
   );

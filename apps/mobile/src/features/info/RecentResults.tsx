@@ -34,11 +34,13 @@ function ResultRow({
     >
       <View style={[layout.row, styles.row, { borderColor }]}>
         <ResultBadge result={result} />
-        <View style={layout.fill}>
-          <Text>{opponent}</Text>
-          <Text variant="caption">{occasion.join(' · ')}</Text>
+        <View style={[layout.fill, layout.spread]}>
+          <View style={layout.shrink}>
+            <Text>{opponent}</Text>
+            <Text variant="caption">{occasion.join(' · ')}</Text>
+          </View>
+          <Text variant="strong">{score}</Text>
         </View>
-        <Text variant="strong">{score}</Text>
       </View>
     </SpokenTap>
   );

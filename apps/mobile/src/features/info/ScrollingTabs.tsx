@@ -1,24 +1,24 @@
 import { type ComponentRef, type ReactElement, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import type { ChoiceProps } from '../../ui/Segments';
+import { COLUMN_WIDTH, GUTTER } from '../../ui/theme';
 
-/** How much of the tab before the chosen one stays in sight. */
-const PEEK = 64;
-
-/** More tabs than fit across a phone. Choosing one brings those after it into view. */
+/** More tabs than fit across a phone. The selected tab scrolls to the centre. */
 export function ScrollingTabs<Value extends string>({
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  const starts = useRef(new Map<Value, number>());
+  const centreOffsets = useRef(new Map<Value, number>());
+  const windowWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
 
-  function choose(next: Value): void {
+  function selectTab(next: Value): void {
     onChange(next);
-    scroller.current?.scrollTo({ x: Math.max(0, (starts.current.get(next) ?? 0) - PEEK) });
+    const centreOffset = centreOffsets.current.get(next) ?? 0;
+    scroller.current?.scrollTo({ x: Math.max(0, centreOffset - windowWidth / 2) });
   }
 
   return (
@@ -33,14 +33,18 @@ export function ScrollingTabs<Value extends string>({
       {options.map((option) => (
         <View
           key={option.value}
-          onLayout={({ nativeEvent }) => starts.current.set(option.value, nativeEvent.layout.x)}
+          style={{ maxWidth: windowWidth - 2 * GUTTER }}
+          onLayout={({ nativeEvent }) => {
+            const { x, width } = nativeEvent.layout;
+            centreOffsets.current.set(option.value, x + width / 2);
+          }}
         >
           <Chip
             role="tab"
             aria-selected={option.value === value}
             highlighted={option.value === value}
             label={option.label}
-            onPress={() => choose(option.value)}
+            onPress={() => selectTab(option.value)}
           />
         </View>
       ))}

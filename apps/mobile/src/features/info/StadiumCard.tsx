@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
+import { LabelledValue } from '../../ui/LabelledValue';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GAP, GUTTER, usePalette } from '../../ui/theme';
@@ -34,16 +35,16 @@ export function StadiumCard({ info: { stadium, neutral, home } }: { info: Info }
           {stadium.name}
         </Text>
       </View>
-      {facts
-        .filter(([, fact]) => fact)
-        .map(([name, fact]) => (
-          <View key={name} accessible style={[layout.spread, styles.fact, { borderColor }]}>
-            <Text tone="muted">{t(`stadium.${name}`)}</Text>
-            <Text variant="strong" style={layout.shrink}>
-              {fact}
-            </Text>
-          </View>
-        ))}
+      {facts.map(([name, value]) =>
+        value ? (
+          <LabelledValue
+            key={name}
+            label={t(`stadium.${name}`)}
+            value={value}
+            style={[styles.fact, { borderColor }]}
+          />
+        ) : null,
+      )}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useFormat } from '../../i18n/format';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
+import { PairedValues } from '../../ui/PairedValues';
 import { Text } from '../../ui/Text';
 import { usePalette } from '../../ui/theme';
 import { useSeasonName } from '../leagues/use-season-name';
@@ -21,47 +22,38 @@ function SeasonFigures({ info: { home, away, league, standings } }: { info: Info
   const season = useSeasonName(standings.season);
   const borderColor = usePalette().hairline;
 
-  function line(figure: keyof Report, name: string, decimals?: number): ReactElement | null {
-    const figures = [home.report[figure], away.report[figure]];
-    if (figures.every((value) => value === null)) return null;
-    const [left, right] = figures.map((value) =>
-      value === null ? '–' : format.number(value, decimals),
-    );
+  function renderRow(key: keyof Report, label: string, decimals?: number): ReactElement | null {
+    if (home.report[key] === null && away.report[key] === null) return null;
+    const formatValue = (value: number | null): string =>
+      value === null ? '–' : format.number(value, decimals);
+    const values = { home: formatValue(home.report[key]), away: formatValue(away.report[key]) };
     return (
       <View
-        key={figure}
+        key={key}
         accessible
         role="listitem"
-        aria-label={`${name}: ${home.name} ${left}, ${away.name} ${right}`}
-        style={[layout.row, styles.line, { borderColor }]}
+        aria-label={`${label}: ${home.name} ${values.home}, ${away.name} ${values.away}`}
+        style={[styles.row, { borderColor }]}
       >
-        <Text variant="strong" style={styles.figure}>
-          {left}
-        </Text>
-        <Text variant="caption" align="center" style={layout.fill}>
-          {name}
-        </Text>
-        <Text variant="strong" align="right" style={styles.figure}>
-          {right}
-        </Text>
+        <PairedValues label={label} {...values} />
       </View>
     );
   }
 
   return (
     <Card title={t('report.title')} aside={`${league.name} · ${season}`}>
-      <View style={layout.row}>
-        <Text variant="strong" tone="home" style={layout.fill}>
+      <View style={layout.spread}>
+        <Text variant="strong" tone="home" style={layout.shrink}>
           {home.name}
         </Text>
-        <Text variant="strong" tone="away" align="right" style={layout.fill}>
+        <Text variant="strong" tone="away" align="right" style={layout.grow}>
           {away.name}
         </Text>
       </View>
       <View role="list">
-        {RESULTS.map((figure) => line(figure, t(`leagues:long.${figure}`)))}
-        {TOTALS.map((figure) => line(figure, t(`report.${figure}`)))}
-        {AVERAGES.map((figure) => line(figure, t(`report.${figure}`), 1))}
+        {RESULTS.map((figure) => renderRow(figure, t(`leagues:long.${figure}`)))}
+        {TOTALS.map((figure) => renderRow(figure, t(`report.${figure}`)))}
+        {AVERAGES.map((figure) => renderRow(figure, t(`report.${figure}`), 1))}
       </View>
     </Card>
   );
@@ -89,6 +81,5 @@ export function TeamReport({ info }: { info: Info }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: 8, borderTopWidth: 1 },
-  figure: { minWidth: 36 },
+  row: { paddingVertical: 8, borderTopWidth: 1 },
 });

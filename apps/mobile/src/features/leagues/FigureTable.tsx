@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   },
   header: { paddingVertical: GAP },
   row: { paddingVertical: 8, borderTopWidth: 1 },
-  subject: { flexGrow: 1, flexShrink: 1, gap: 6 },
+  subject: { flexGrow: 1, flexShrink: 1, gap: 6, paddingRight: 4 },
   remark: { paddingHorizontal: 6 },
   cells: { flexDirection: 'row' },
 });

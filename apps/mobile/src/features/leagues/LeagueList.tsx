@@ -2,17 +2,16 @@ import { listLeagues } from '@fmp/contract/leagues';
 import type { League } from '@fmp/contract/matches';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../api/use-api';
 import { useCountryName } from '../../i18n/countries';
-import { useFormat } from '../../i18n/format';
 import { searchFor } from '../../i18n/search';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { layout } from '../../ui/layout';
 import { QueryList } from '../../ui/QueryList';
 import { SearchField } from '../../ui/SearchField';
 import { LeagueRow } from './LeagueRow';
+import { useSortedLeagues } from './use-sorted-leagues';
 import { useStarredLeagues } from './use-starred-leagues';
 
 /** Without a league, it is its section's heading. */
@@ -34,69 +33,56 @@ function itemsOf(section: Item['section'], leagues: League[]): Item[] {
 export function LeagueList(): ReactElement {
   const { t } = useTranslation('leagues');
   const countryName = useCountryName();
-  const { compare } = useFormat();
   const starred = useStarredLeagues();
   const query = useApiQuery(listLeagues, {});
   // The top section keeps the stars it had when the list appeared, so no row moves under a finger.
   const [{ search, pinned }, setView] = useState({ search: '', pinned: starred });
 
-  const sorted = useMemo(
-    () =>
-      (query.data?.leagues ?? [])
-        .map((league) => ({ league, country: countryName(league.country) }))
-        .sort(
-          (a, b) =>
-            +a.league.sample - +b.league.sample ||
-            compare(a.country, b.country) ||
-            compare(a.league.name, b.league.name),
-        ),
-    [query.data, countryName, compare],
-  );
+  const sorted = useSortedLeagues(query.data?.leagues);
   const items = useMemo(() => {
-    const isWanted = searchFor(search);
-    const found = sorted
-      .filter(({ league, country }) => isWanted(`${league.name} ${country}`))
-      .map(({ league }) => league);
+    const matchesSearch = searchFor(search);
+    const found = sorted.filter(({ name, country }) =>
+      matchesSearch(`${name} ${countryName(country)}`),
+    );
     const favourites = search ? [] : found.filter(({ id }) => pinned.includes(id));
     return [...itemsOf('starred', favourites), ...itemsOf('all', found)];
-  }, [sorted, search, pinned]);
+  }, [sorted, search, pinned, countryName]);
   const emptiness = search ? 'search' : 'list';
 
   return (
-    <>
-      <View style={layout.toolbar}>
+    <QueryList
+      scrollResetKey={search}
+      toolbar={
         <SearchField
           label={t('search')}
+          placeholder={t('searchPlaceholder')}
           value={search}
           onChange={(typed) => setView({ search: typed, pinned: starred })}
         />
-      </View>
-      <QueryList
-        key={search}
-        query={query}
-        data={items}
-        keyExtractor={({ section, league }) => `${section} ${league?.id}`}
-        getItemType={({ league }) => (league ? 'league' : 'heading')}
-        renderItem={({ item: { section, league, isLast } }) =>
-          league ? (
-            <LeagueRow league={league} isStarred={starred.includes(league.id)} isLast={isLast} />
-          ) : (
-            <Card
-              title={t(section)}
-              aside={pinned.length === 0 ? t('starHint') : undefined}
-              style={styles.heading}
-            />
-          )
-        }
-        empty={
-          <EmptyState
-            icon="trophy-outline"
-            title={t(`empty.${emptiness}.title`)}
-            hint={t(`empty.${emptiness}.hint`)}
+      }
+      query={query}
+      data={items}
+      keyExtractor={({ section, league }) => `${section} ${league?.id}`}
+      getItemType={({ league }) => (league ? 'league' : 'heading')}
+      renderItem={({ item: { section, league, isLast } }) =>
+        league ? (
+          <LeagueRow league={league} isStarred={starred.includes(league.id)} isLast={isLast} />
+        ) : (
+          <Card
+            title={t(section)}
+            aside={pinned.length === 0 ? t('starHint') : undefined}
+            style={styles.heading}
           />
-        }
-      />
-    </>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="trophy-outline"
+          title={t(`empty.${emptiness}.title`)}
+          hint={t(`empty.${emptiness}.hint`)}
+        />
+      }
+    />
   );
 }
 

@@ -1,26 +1,21 @@
 import type { Match, MatchList } from '@fmp/contract/matches';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useCountryName } from '../../i18n/countries';
-import { localDate, useFormat } from '../../i18n/format';
-import { QueryList } from '../../ui/QueryList';
+import { type ReactElement, useMemo } from 'react';
+import { localDate } from '../../i18n/format';
+import { type ListSlots, QueryList } from '../../ui/QueryList';
 import type { Query } from '../../ui/QueryStatus';
-import { GAP } from '../../ui/theme';
+import { useSortedLeagues } from '../leagues/use-sorted-leagues';
 import { useStarredLeagues } from '../leagues/use-starred-leagues';
 import { LeagueHeader } from './LeagueHeader';
-import { leagueRows } from './league-rows';
+import { buildLeagueRows } from './league-rows';
 import { MatchRow } from './MatchRow';
 
-interface Props {
+interface Props extends ListSlots {
   query: Query<MatchList>;
   /** Which of the query's matches to show. Keep it memoised. */
   matches: Match[];
   /** A match on any other day shows its date. */
   date: string;
   showsHalfTime?: boolean;
-  header?: ReactNode;
-  empty: ReactElement;
-  footer?: ReactElement;
 }
 
 /** Matches in a card for each league. */
@@ -29,20 +24,18 @@ export function MatchGroups({
   matches,
   date,
   showsHalfTime,
-  ...parts
+  ...slots
 }: Props): ReactElement {
-  const starred = useStarredLeagues();
-  const countryName = useCountryName();
-  const { compare } = useFormat();
-  const leagues = query.data?.leagues;
+  const starredIds = useStarredLeagues();
+  const leagues = useSortedLeagues(query.data?.leagues);
   const rows = useMemo(
-    () => leagueRows(leagues ?? [], matches, { starred, countryName, compare }),
-    [leagues, matches, starred, countryName, compare],
+    () => buildLeagueRows(leagues, matches, starredIds),
+    [leagues, matches, starredIds],
   );
 
   return (
     <QueryList
-      {...parts}
+      {...slots}
       query={query}
       staleSince={query.data?.staleSince}
       data={rows}
@@ -52,18 +45,14 @@ export function MatchGroups({
         row.kind === 'league' ? (
           <LeagueHeader league={row.league} isStarred={row.isStarred} />
         ) : (
-          <View style={row.isLast && styles.cardEnd}>
-            <MatchRow
-              match={row.match}
-              isLast={row.isLast}
-              showsDate={localDate(row.match.kickoffAt) !== date}
-              showsHalfTime={showsHalfTime}
-            />
-          </View>
+          <MatchRow
+            match={row.match}
+            isLast={row.isLast}
+            showsDate={localDate(row.match.kickoffAt) !== date}
+            showsHalfTime={showsHalfTime}
+          />
         )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ cardEnd: { paddingBottom: GAP } });

@@ -5,11 +5,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../i18n/format';
-import { Crest } from '../../ui/Crest';
+import { ClubRow } from '../../ui/ClubRow';
 import { layout } from '../../ui/layout';
 import { SpokenTap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
-import { GUTTER, RADIUS, usePalette } from '../../ui/theme';
+import { GAP, GUTTER, RADIUS, usePalette } from '../../ui/theme';
+import { useStackedLayout } from '../../ui/use-stacked-layout';
 import { TrackButton } from '../tracking/TrackButton';
 import { useMatchWords } from './use-match-words';
 
@@ -20,6 +21,26 @@ interface Props {
   /** It is on another day than the rest of the list. */
   showsDate: boolean;
   showsHalfTime?: boolean;
+}
+
+function hasLost({ status, score }: Match, sideIndex: number): boolean {
+  const [homeGoals, awayGoals] = score.shootOut ?? score.now ?? [0, 0];
+  return status === 'ft' && (sideIndex === 0 ? homeGoals < awayGoals : awayGoals < homeGoals);
+}
+
+function ScoreRows({ match }: { match: Match }): ReactElement[] {
+  const { now, shootOut } = match.score;
+  return SIDES.map((side, index) => {
+    const tone = hasLost(match, index) ? 'muted' : 'text';
+    return (
+      <ClubRow key={side} name={match[side].name} tone={tone}>
+        <Text variant="strong" tone={isInPlay(match) ? 'live' : tone}>
+          {now?.[index]}
+        </Text>
+        {shootOut && <Text variant="caption">({shootOut[index]})</Text>}
+      </ClubRow>
+    );
+  });
 }
 
 export const MatchRow = memo(function MatchRow({
@@ -33,6 +54,7 @@ export const MatchRow = memo(function MatchRow({
   const words = useMatchWords();
   const format = useFormat();
   const { surface, hairline } = usePalette();
+  const isStacked = useStackedLayout();
   const clockWidth = 46 * useWindowDimensions().fontScale;
   const isLive = isInPlay(match);
   const { ht } = match.score;
@@ -51,8 +73,8 @@ export const MatchRow = memo(function MatchRow({
         onPress={() => navigation.navigate('Match', { matchId: match.id })}
         style={layout.fill}
       >
-        <View style={[layout.row, styles.match]}>
-          <View style={{ width: clockWidth }}>
+        <View style={isStacked ? styles.stackedContent : [layout.row, styles.content]}>
+          <View style={isStacked ? layout.row : { width: clockWidth }}>
             {showsDate && (
               <Text variant="caption">
                 {format.date(match.kickoffAt, { day: '2-digit', month: '2-digit' })}
@@ -62,17 +84,8 @@ export const MatchRow = memo(function MatchRow({
               {words.clock(match)}
             </Text>
           </View>
-          <View style={styles.sides}>
-            {SIDES.map((side, index) => (
-              <View key={side} style={layout.row}>
-                <Crest name={match[side].name} />
-                <Text style={layout.fill}>{match[side].name}</Text>
-                <Text variant="strong">{match.score.now?.[index]}</Text>
-                {match.score.shootOut && (
-                  <Text variant="caption">({match.score.shootOut[index]})</Text>
-                )}
-              </View>
-            ))}
+          <View style={[styles.sides, !isStacked && layout.fill]}>
+            <ScoreRows match={match} />
             {halfTime && (
               <Text variant="caption" align="right">
                 {t('short.ht')} {halfTime}
@@ -81,14 +94,18 @@ export const MatchRow = memo(function MatchRow({
           </View>
         </View>
       </SpokenTap>
-      <TrackButton match={match} />
+      <View style={isStacked && styles.topRight}>
+        <TrackButton match={match} />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
-  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  match: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 9 },
-  sides: { flex: 1, gap: 4 },
+  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS, marginBottom: GAP },
+  content: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 9 },
+  stackedContent: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: GAP },
+  sides: { gap: 4 },
+  topRight: { position: 'absolute', top: 0, right: 0 },
 });

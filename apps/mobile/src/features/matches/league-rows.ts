@@ -1,47 +1,28 @@
 import type { League, Match } from '@fmp/contract/matches';
 
-export type ListRow =
+type ListRow =
   | { kind: 'league'; id: string; league: League; isStarred: boolean }
   | { kind: 'match'; id: string; match: Match; isLast: boolean };
 
-interface Ordering {
-  starred: string[];
-  countryName: (code: string) => string;
-  compare: (a: string, b: string) => number;
-}
-
-/** Matches under their leagues: starred ones first, then real before sample, by country and name. */
-export function leagueRows(
+/** Groups `matches` under their leagues: starred ones first, otherwise in the order of `leagues`. */
+export function buildLeagueRows(
   leagues: League[],
   matches: Match[],
-  { starred, countryName, compare }: Ordering,
+  starredIds: string[],
 ): ListRow[] {
-  const groups = new Map(
-    leagues.map((league) => [
-      league.id,
-      {
-        league,
-        isStarred: starred.includes(league.id),
-        country: countryName(league.country),
-        matches: [] as Match[],
-      },
-    ]),
-  );
-  for (const match of matches) groups.get(match.league)?.matches.push(match);
+  const matchesByLeagueId = new Map<string, Match[]>(leagues.map(({ id }) => [id, []]));
+  for (const match of matches) matchesByLeagueId.get(match.league)?.push(match);
 
-  return [...groups.values()]
-    .filter((group) => group.matches.length > 0)
-    .sort(
-      (a, b) =>
-        +b.isStarred - +a.isStarred ||
-        +a.league.sample - +b.league.sample ||
-        compare(a.country, b.country) ||
-        compare(a.league.name, b.league.name),
-    )
-    .flatMap(({ league, isStarred, matches: own }): ListRow[] => [
-      { kind: 'league', id: league.id, league, isStarred },
-      ...own.map(
-        (match): ListRow => ({ kind: 'match', id: match.id, match, isLast: match === own.at(-1) }),
-      ),
-    ]);
+  const starredRows: ListRow[] = [];
+  const otherRows: ListRow[] = [];
+  for (const league of leagues) {
+    const leagueMatches = matchesByLeagueId.get(league.id);
+    if (!leagueMatches?.length) continue;
+    const isStarred = starredIds.includes(league.id);
+    const rows = isStarred ? starredRows : otherRows;
+    rows.push({ kind: 'league', id: league.id, league, isStarred });
+    for (const match of leagueMatches)
+      rows.push({ kind: 'match', id: match.id, match, isLast: match === leagueMatches.at(-1) });
+  }
+  return [...starredRows, ...otherRows];
 }

@@ -26,6 +26,10 @@ export function minuteOf(minute: number, added?: number | null): string {
   return added ? `${minute}+${added}` : String(minute);
 }
 
+export function formatFixture(homeName: string, awayName: string): string {
+  return `${homeName} – ${awayName}`;
+}
+
 export function matchWords(t: TFunction<'matches'>, format: Format): MatchWords {
   function describe(match: Match, length: 'short' | 'long'): string {
     if (match.status === 'scheduled' && !match.timeUnknown) return format.time(match.kickoffAt);

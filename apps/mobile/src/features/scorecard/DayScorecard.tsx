@@ -33,12 +33,13 @@ function Summary({ sample, entries }: Scorecard): ReactElement {
 }
 
 interface Props {
+  toolbar: ReactElement;
   marketLine: MarketLine;
   date: string;
   onOpenHistory: () => void;
 }
 
-export function DayScorecard({ marketLine, date, onOpenHistory }: Props): ReactElement {
+export function DayScorecard({ toolbar, marketLine, date, onOpenHistory }: Props): ReactElement {
   const { t } = useTranslation('record');
   const query = useScorecard(marketLine, date);
   const entries = query.data?.entries ?? [];
@@ -46,6 +47,7 @@ export function DayScorecard({ marketLine, date, onOpenHistory }: Props): ReactE
   return (
     <QueryList
       query={query}
+      toolbar={toolbar}
       data={entries}
       keyExtractor={({ match }) => match.id}
       renderItem={({ item, index }) => (

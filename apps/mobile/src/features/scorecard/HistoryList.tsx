@@ -36,12 +36,13 @@ function DayRow({ day, onOpen, ...position }: DayProps): ReactElement {
 }
 
 interface Props {
+  toolbar: ReactElement;
   marketLine: MarketLine;
   range: DateRange;
   onOpenDay: (date: string) => void;
 }
 
-export function HistoryList({ marketLine, range, onOpenDay }: Props): ReactElement {
+export function HistoryList({ toolbar, marketLine, range, onOpenDay }: Props): ReactElement {
   const { t } = useTranslation('record');
   const query = useHistory(marketLine, range);
   const history = query.data;
@@ -50,6 +51,7 @@ export function HistoryList({ marketLine, range, onOpenDay }: Props): ReactEleme
   return (
     <QueryList
       query={query}
+      toolbar={toolbar}
       data={newestFirst}
       keyExtractor={({ date }) => date}
       renderItem={({ item, index }) => (

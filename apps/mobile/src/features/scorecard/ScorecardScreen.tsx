@@ -26,6 +26,17 @@ export function ScorecardScreen(): ReactElement {
     setSection('day');
   }
 
+  const toolbar = (
+    <View style={layout.wrap}>
+      <MarketLinePicker value={marketLine} onChange={setMarketLine} />
+      {section === 'day' ? (
+        <DateChip title={t('day')} date={date} max={yesterday} onChange={setDate} />
+      ) : (
+        <PeriodPicker value={period} yesterday={yesterday} onChange={setPeriod} />
+      )}
+    </View>
+  );
+
   return (
     <Screen title={t('title')} footer={<Disclaimer />}>
       <View style={layout.toolbar}>
@@ -37,23 +48,17 @@ export function ScorecardScreen(): ReactElement {
           value={section}
           onChange={setSection}
         />
-        <View style={layout.wrap}>
-          <MarketLinePicker value={marketLine} onChange={setMarketLine} />
-          {section === 'day' ? (
-            <DateChip title={t('day')} date={date} max={yesterday} onChange={setDate} />
-          ) : (
-            <PeriodPicker value={period} yesterday={yesterday} onChange={setPeriod} />
-          )}
-        </View>
       </View>
       {section === 'day' ? (
         <DayScorecard
+          toolbar={toolbar}
           marketLine={marketLine}
           date={date}
           onOpenHistory={() => setSection('history')}
         />
       ) : (
         <HistoryList
+          toolbar={toolbar}
           marketLine={marketLine}
           range={rangeOf(period, yesterday)}
           onOpenDay={openDay}

@@ -37,7 +37,7 @@ export function useRecordWords(): RecordWords {
     pick(market, outcome, line) {
       if (market === 'asianHandicap') return asianPick(outcome, line);
       return line !== null && (outcome === 'over' || outcome === 'under')
-        ? t(outcome, { line: words.line(market, line) })
+        ? words.total(outcome, line)
         : words.outcome(outcome);
     },
   };

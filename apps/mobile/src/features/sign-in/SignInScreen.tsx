@@ -11,6 +11,7 @@ import { Prompt } from '../../ui/Prompt';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { GAP, GUTTER } from '../../ui/theme';
+import { LegalLinks } from '../legal/LegalLinks';
 import { LanguagePicker } from '../settings/LanguagePicker';
 import { useSignIn } from './use-sign-in';
 import { Welcome } from './Welcome';
@@ -58,6 +59,7 @@ export function SignInScreen(): ReactElement {
         <Text variant="caption" align="center">
           {t('signIn.terms')}
         </Text>
+        <LegalLinks />
       </ScrollView>
       {problem === 'deletion_pending' && (
         <Prompt

@@ -1,6 +1,7 @@
 export const leagues = {
   title: 'League',
   search: 'Search leagues or countries',
+  searchPlaceholder: 'League or country',
   starred: 'Starred',
   all: 'All leagues',
   starHint: 'Star a league to see its matches first',

@@ -8,6 +8,7 @@ export const matches = {
   versus: '{{home}} v {{away}}',
   search: {
     open: 'Search teams',
+    placeholder: 'Team',
     close: 'Close search',
   },
   counts: {

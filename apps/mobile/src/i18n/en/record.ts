@@ -18,8 +18,6 @@ export const record = {
   baseline: 'Always picking “{{outcome}}”: {{share}}',
   said: 'We said: {{outcome}} · {{chance}}',
   happened: 'It was: {{outcome}}',
-  over: 'Over {{line}}',
-  under: 'Under {{line}}',
   settled: {
     hit: 'Hit',
     miss: 'Miss',

@@ -30,7 +30,7 @@ export const info: Catalogue['info'] = {
     failedToScore: 'Partidos sin marcar',
     xgFor: 'Goles esperados por partido',
     xgAgainst: 'Goles esperados en contra por partido',
-    shotsOnTarget: 'Tiros a puerta por partido',
+    shotsOnTarget: 'Remates a puerta por partido',
     recent: 'Últimos resultados',
     home: 'En casa',
     away: 'Fuera',

@@ -3,6 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const leagues: Catalogue['leagues'] = {
   title: 'Liga',
   search: 'Buscar ligas o países',
+  searchPlaceholder: 'Liga o país',
   starred: 'Favoritas',
   all: 'Todas las ligas',
   starHint: 'Marca una liga para ver primero sus partidos',

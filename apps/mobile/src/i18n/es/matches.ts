@@ -10,6 +10,7 @@ export const matches: Catalogue['matches'] = {
   versus: '{{home}} contra {{away}}',
   search: {
     open: 'Buscar equipos',
+    placeholder: 'Equipo',
     close: 'Cerrar búsqueda',
   },
   counts: {
@@ -39,7 +40,7 @@ export const matches: Catalogue['matches'] = {
   short: {
     minute: '{{minute}}′',
     unscheduled: '–:–',
-    live: 'Vivo',
+    live: 'En vivo',
     ht: 'Desc.',
     ft: 'Fin',
     aet: 'Prórr.',

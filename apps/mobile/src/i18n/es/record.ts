@@ -20,8 +20,6 @@ export const record: Catalogue['record'] = {
   baseline: 'Eligiendo siempre «{{outcome}}»: {{share}}',
   said: 'Dijimos: {{outcome}} · {{chance}}',
   happened: 'Ocurrió: {{outcome}}',
-  over: 'Más de {{line}}',
-  under: 'Menos de {{line}}',
   settled: {
     hit: 'Acierto',
     miss: 'Fallo',
@@ -32,7 +30,7 @@ export const record: Catalogue['record'] = {
     void: 'No se jugó según lo previsto o falta el marcador',
     pending: 'A la espera del marcador',
   },
-  sample: 'Ligas de muestra. Estos partidos son inventados y no dicen nada de los reales.',
+  sample: 'Ligas de ejemplo. Estos partidos son inventados y no dicen nada de los reales.',
   method:
     'Cada predicción queda fijada al empezar el partido y se juzga con el marcador de los 90 minutos. Las anuladas no cuentan.',
   emptyDay: {

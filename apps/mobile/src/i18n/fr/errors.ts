@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
 export const errors: Catalogue['errors'] = {
-  offline: 'Vous êtes hors ligne. Connectez-vous et réessayez.',
+  offline: 'Vous êtes hors ligne. Vérifiez votre connexion et réessayez.',
   unavailable: 'Le serveur ne répond pas. Réessayez dans un instant.',
   internal: 'Un problème est survenu de notre côté. Réessayez.',
   invalid_request: 'Une donnée n’a pas été acceptée. Vérifiez et réessayez.',
@@ -31,7 +31,7 @@ export const errors: Catalogue['errors'] = {
     'Ces cotes ne vont pas ensemble : leurs chances totalisent bien plus ou bien moins de 100 %.',
   purchase_invalid: 'La boutique n’a pas pu confirmer cet achat.',
   purchase_belongs_to_another:
-    'Cet abonnement appartient à un autre compte. Connectez-vous avec celui-ci pour l’utiliser.',
+    'Cet abonnement appartient à un autre compte. Connectez-vous avec ce compte-là pour l’utiliser.',
   store_unavailable:
     'La boutique ne répond pas. Votre achat n’est pas perdu et sera vérifié à nouveau.',
 };

@@ -3,6 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const leagues: Catalogue['leagues'] = {
   title: 'Ligue',
   search: 'Rechercher une ligue ou un pays',
+  searchPlaceholder: 'Ligue ou pays',
   starred: 'Favoris',
   all: 'Toutes les ligues',
   starHint: 'Les matchs de vos favoris s’affichent en premier',

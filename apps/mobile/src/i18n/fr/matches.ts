@@ -10,6 +10,7 @@ export const matches: Catalogue['matches'] = {
   versus: '{{home}} contre {{away}}',
   search: {
     open: 'Chercher une équipe',
+    placeholder: 'Équipe',
     close: 'Fermer la recherche',
   },
   counts: {

@@ -20,8 +20,6 @@ export const record: Catalogue['record'] = {
   baseline: 'En disant toujours « {{outcome}} » : {{share}}',
   said: 'Annoncé : {{outcome}} · {{chance}}',
   happened: 'Réalisé : {{outcome}}',
-  over: 'Plus de {{line}}',
-  under: 'Moins de {{line}}',
   settled: {
     hit: 'Réussite',
     miss: 'Échec',
@@ -37,7 +35,7 @@ export const record: Catalogue['record'] = {
     'Chaque prévision est figée au coup d’envoi et jugée sur le score après 90 minutes. Les annulées ne comptent pas.',
   emptyDay: {
     title: 'Aucune prévision pour ce jour',
-    hint: 'Seuls les matchs prévus avant le coup d’envoi figurent ici.',
+    hint: 'Seuls les matchs estimés avant le coup d’envoi figurent ici.',
     action: 'Voir les jours précédents',
   },
   emptyRange: {

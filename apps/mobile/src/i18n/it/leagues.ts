@@ -3,6 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const leagues: Catalogue['leagues'] = {
   title: 'Torneo',
   search: 'Cerca tornei o paesi',
+  searchPlaceholder: 'Torneo o paese',
   starred: 'Preferiti',
   all: 'Tutti i tornei',
   starHint: 'Le partite dei preferiti compaiono per prime',

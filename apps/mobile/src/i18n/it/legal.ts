@@ -3,7 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const legal: Catalogue['legal'] = {
   title: 'Note legali',
   purpose:
-    'Questa app è riservata ai maggiori di 18 anni e ha solo scopo informativo e di intrattenimento. Non dà consigli, non gestisce denaro e non rimanda a servizi di scommesse.',
+    'Questa app è riservata a chi ha almeno 18 anni e ha solo scopo informativo e di intrattenimento. Non dà consigli, non gestisce denaro e non rimanda a servizi di scommesse.',
   estimates: 'Le stime possono sbagliare e i risultati passati non predicono quelli futuri.',
   terms: 'Termini d’uso',
   privacy: 'Informativa privacy',

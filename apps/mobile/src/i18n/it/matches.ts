@@ -10,6 +10,7 @@ export const matches: Catalogue['matches'] = {
   versus: '{{home}} contro {{away}}',
   search: {
     open: 'Cerca squadre',
+    placeholder: 'Squadra',
     close: 'Chiudi la ricerca',
   },
   counts: {

@@ -20,8 +20,6 @@ export const record: Catalogue['record'] = {
   baseline: 'Scegliendo sempre «{{outcome}}»: {{share}}',
   said: 'Previsto: {{outcome}} · {{chance}}',
   happened: 'Accaduto: {{outcome}}',
-  over: 'Più di {{line}}',
-  under: 'Meno di {{line}}',
   settled: {
     hit: 'Centrata',
     miss: 'Sbagliata',

@@ -29,7 +29,7 @@ export const info: Catalogue['info'] = {
     failedToScore: 'Jogos sem marcar',
     xgFor: 'Gols esperados por jogo',
     xgAgainst: 'Gols esperados contra por jogo',
-    shotsOnTarget: 'Chutes no gol por jogo',
+    shotsOnTarget: 'Finalizações no gol por jogo',
     recent: 'Últimos resultados',
     home: 'Em casa',
     away: 'Fora',

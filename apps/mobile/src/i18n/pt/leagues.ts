@@ -3,6 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const leagues: Catalogue['leagues'] = {
   title: 'Liga',
   search: 'Buscar ligas ou países',
+  searchPlaceholder: 'Liga ou país',
   starred: 'Favoritas',
   all: 'Todas as ligas',
   starHint: 'Os jogos das suas favoritas aparecem primeiro',

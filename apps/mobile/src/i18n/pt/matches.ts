@@ -10,6 +10,7 @@ export const matches: Catalogue['matches'] = {
   versus: '{{home}} x {{away}}',
   search: {
     open: 'Buscar times',
+    placeholder: 'Time',
     close: 'Fechar busca',
   },
   counts: {
@@ -39,7 +40,7 @@ export const matches: Catalogue['matches'] = {
   short: {
     minute: '{{minute}}′',
     unscheduled: '–:–',
-    live: 'Vivo',
+    live: 'Ao vivo',
     ht: 'Int.',
     ft: 'Fim',
     aet: 'Prorr.',

@@ -10,8 +10,7 @@ export const plans: Catalogue['plans'] = {
       'Esse mercado faz parte do VIP. Ele também será liberado nas suas análises anteriores.',
     engine: 'O motor de odds e a comparação fazem parte do VIP.',
     dailyLimit: 'Limite diário atingido. Ele reinicia à meia-noite.',
-    tracking:
-      'Você já acompanha o máximo de jogos do plano Grátis. Com Premium e VIP, acompanha mais.',
+    tracking: 'Você já segue o máximo de jogos do plano Grátis. Com Premium e VIP, segue mais.',
     info: 'Você esgotou as Informações e os Destaques grátis de hoje. Premium e VIP não têm limite.',
     commentary: 'Os comentários coloridos fazem parte do VIP.',
     filter: 'O Filtro, que ordena os jogos do dia por chance, faz parte do VIP.',
@@ -47,7 +46,7 @@ export const plans: Catalogue['plans'] = {
   compare: 'Compare os planos',
   feature: {
     analyses: 'Análises por dia',
-    tracking: 'Jogos acompanhados',
+    tracking: 'Jogos seguidos',
     info: 'Informações e Destaques, jogos por dia',
     noAds: 'Sem anúncios',
     widget: 'Widget da tela inicial',

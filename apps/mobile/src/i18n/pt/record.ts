@@ -20,8 +20,6 @@ export const record: Catalogue['record'] = {
   baseline: 'Escolhendo sempre “{{outcome}}”: {{share}}',
   said: 'Dissemos: {{outcome}} · {{chance}}',
   happened: 'Aconteceu: {{outcome}}',
-  over: 'Mais de {{line}}',
-  under: 'Menos de {{line}}',
   settled: {
     hit: 'Acerto',
     miss: 'Erro',

@@ -4,7 +4,7 @@ export const account: Catalogue['account'] = {
   welcome: {
     chances: 'Bir maçta her sonucun ne kadar olası olduğunu ve nedenini gör.',
     live: 'Skoru ve olasılıkları canlı takip et.',
-    record: 'Ne sıklıkla bildiğimizi, yanıldıklarımızla birlikte gör.',
+    record: 'Ne sıklıkla bildiğimizi, ıskalarla birlikte gör.',
   },
   signIn: {
     adult: '18 yaşında veya daha büyüğüm',

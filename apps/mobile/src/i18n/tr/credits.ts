@@ -19,6 +19,6 @@ export const credits: Catalogue['credits'] = {
   noAds: 'Planında reklam yok. Krediler, günlük analizlerin bitince kullanılır.',
   upgrade: 'Premium ile günde {{analyses}} analiz, reklamsız',
   happyHour: 'Happy Hour',
-  happyHourPays: 'videoya {{count}} kredi',
+  happyHourPays: 'video başına {{count}} kredi',
   privacy: 'Reklam gizliliği tercihleri',
 };

@@ -3,6 +3,7 @@ import type { Catalogue } from '../catalogue';
 export const leagues: Catalogue['leagues'] = {
   title: 'Lig',
   search: 'Lig veya ülke ara',
+  searchPlaceholder: 'Lig veya ülke',
   starred: 'Favoriler',
   all: 'Tüm ligler',
   starHint: 'Yıldızladığın liglerin maçları en üstte görünür',

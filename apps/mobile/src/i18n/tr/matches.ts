@@ -10,6 +10,7 @@ export const matches: Catalogue['matches'] = {
   versus: '{{home}} – {{away}}',
   search: {
     open: 'Takım ara',
+    placeholder: 'Takım',
     close: 'Aramayı kapat',
   },
   counts: {

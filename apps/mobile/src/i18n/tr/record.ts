@@ -20,8 +20,6 @@ export const record: Catalogue['record'] = {
   baseline: 'Hep “{{outcome}}” deseydik: {{share}}',
   said: 'Tahminimiz: {{outcome}} · {{chance}}',
   happened: 'Gerçekleşen: {{outcome}}',
-  over: '{{line}} üst',
-  under: '{{line}} alt',
   settled: {
     hit: 'İsabet',
     miss: 'Iska',

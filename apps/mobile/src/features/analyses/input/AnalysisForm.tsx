@@ -11,6 +11,7 @@ import { Page } from '../../../ui/Page';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { CreditBadge } from '../../account/CreditBadge';
+import { formatFixture } from '../../matches/use-match-words';
 import { EngineChooser } from './EngineChooser';
 import { type FormValues, formSchema, initialValues, type Submission } from './form';
 import { LeaveGuard, typedText } from './LeaveGuard';
@@ -50,6 +51,7 @@ export function AnalysisForm({ inputs }: { inputs?: AnalysisInputs }): ReactElem
     <FormProvider {...form}>
       <Screen
         title={t(inputs ? 'analyse' : 'typed.title')}
+        subtitle={inputs && formatFixture(inputs.match.home.name, inputs.match.away.name)}
         actions={<CreditBadge />}
         footer={<SubmitFooter {...submission} onSubmit={() => void send()} />}
       >

@@ -10,6 +10,7 @@ import { layout } from '../../../ui/layout';
 import { IconButton, Tap } from '../../../ui/Tap';
 import { Text } from '../../../ui/Text';
 import { TOUCH, usePalette } from '../../../ui/theme';
+import { useStackedLayout } from '../../../ui/use-stacked-layout';
 import { FieldError, FormField } from './FormField';
 import { type FormValues, TypedGoals } from './form';
 import { nextResult } from './next-result';
@@ -75,6 +76,7 @@ function ResultChip({ name }: Pick<Props, 'name'>): ReactElement {
 export function MatchRowFields({ name, team, number, stored, onRemove }: Props): ReactElement {
   const { t } = useTranslation('analysis');
   const column = useGoalColumn();
+  const isStacked = useStackedLayout();
   const { control, getFieldState } = useFormContext<FormValues>();
   const { invalid } = getFieldState(name, useFormState({ control, name }));
   const match = stored
@@ -83,10 +85,11 @@ export function MatchRowFields({ name, team, number, stored, onRemove }: Props):
 
   return (
     <>
+      {isStacked && <Text>{match}</Text>}
       <View style={layout.row}>
         <View style={styles.about}>
           <ResultChip name={name} />
-          <Text style={layout.fill}>{match}</Text>
+          {!isStacked && <Text style={layout.fill}>{match}</Text>}
           {onRemove && (
             <IconButton
               icon="close"

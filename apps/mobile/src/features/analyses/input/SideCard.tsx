@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { Crest } from '../../../ui/Crest';
+import { ClubRow } from '../../../ui/ClubRow';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useStackedLayout } from '../../../ui/use-stacked-layout';
 import { FieldError, FormField } from './FormField';
 import { EMPTY_ROW, type FormValues, rowValues } from './form';
 import { COLUMNS, MatchRowFields, useGoalColumn } from './MatchRowFields';
@@ -70,9 +71,11 @@ function Rows({ side, stored, team }: Omit<Props, 'hasRows'> & { team: string })
 export function SideCard({ side, stored, hasRows }: Props): ReactElement {
   const { t } = useTranslation('analysis');
   const column = useGoalColumn();
+  const isStacked = useStackedLayout();
   const { errors } = useFormState<FormValues>({ name: 'names' });
   const name = useWatch<FormValues, `names.${Side}`>({ name: `names.${side}` });
   const team = stored ? name : t(`input.${side}Team`);
+  const clubRow = stored && <ClubRow name={team} variant="strong" />;
 
   return (
     <Card role="group" aria-label={team}>
@@ -93,11 +96,9 @@ export function SideCard({ side, stored, hasRows }: Props): ReactElement {
       )}
       {hasRows && (
         <>
+          {isStacked && clubRow}
           <View style={layout.row}>
-            {stored && <Crest name={team} />}
-            <Text variant="strong" style={layout.fill}>
-              {stored && team}
-            </Text>
+            <View style={layout.fill}>{!isStacked && clubRow}</View>
             {COLUMNS.map((goals) => (
               <Text
                 key={goals}

@@ -12,6 +12,7 @@ import { Screen } from '../../../ui/Screen';
 import { Segments } from '../../../ui/Segments';
 import { Text } from '../../../ui/Text';
 import { CreditBadge } from '../../account/CreditBadge';
+import { formatFixture } from '../../matches/use-match-words';
 import { HeadlineCard } from './HeadlineCard';
 import { LockedMarketCard } from './LockedMarketCard';
 import { MarketCard } from './MarketCard';
@@ -80,7 +81,9 @@ function Result({ analysis }: { analysis: Analysis }): ReactElement {
 export function AnalysisResultScreen({ route }: ScreenProps<'AnalysisResult'>): ReactElement {
   const { t } = useTranslation('analysis');
   const query = useApiQuery(getAnalysis, { params: { id: route.params.analysisId } });
-  const title = query.data ? `${query.data.homeName} – ${query.data.awayName}` : t('result.title');
+  const title = query.data
+    ? formatFixture(query.data.homeName, query.data.awayName)
+    : t('result.title');
 
   return (
     <Screen title={title} actions={<CreditBadge />} footer={<Disclaimer />}>

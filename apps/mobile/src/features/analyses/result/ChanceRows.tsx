@@ -1,9 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ShareBars } from '../../../ui/chart/ShareBars';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { GAP } from '../../../ui/theme';
+import { useStackedLayout } from '../../../ui/use-stacked-layout';
 
 const TONES = ['primary'] as const;
 
@@ -17,14 +18,30 @@ export interface ChanceRow {
   spoken?: string;
 }
 
-/** Labelled bars. One canvas draws them all, so every row takes the height of the tallest. */
-export function ChanceRows({ rows }: { rows: ChanceRow[] }): ReactElement {
+function getSummary({ label, percent, spoken }: ChanceRow): string {
+  return spoken ?? `${label} ${percent}`;
+}
+
+function StackedRow({ row }: { row: ChanceRow }): ReactElement {
+  const bars = useMemo(() => [[row.chance]], [row.chance]);
+  return (
+    <View>
+      <View aria-hidden style={layout.spread}>
+        <Text style={layout.grow}>{row.label}</Text>
+        <Text variant="strong">{row.percent}</Text>
+        {row.opposite !== undefined && <Text tone="muted">{row.opposite}</Text>}
+      </View>
+      <ShareBars bars={bars} tones={TONES} height={16} summary={getSummary(row)} />
+    </View>
+  );
+}
+
+/** One canvas draws all of the bars, so every row takes the height of the tallest. */
+function AlignedRows({ rows }: { rows: ChanceRow[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [minHeight, setMinHeight] = useState(28);
   const bars = useMemo(() => rows.map(({ chance }) => [chance]), [rows]);
-  const summary = rows
-    .map(({ label, percent, spoken }) => spoken ?? `${label} ${percent}`)
-    .join(', ');
+  const summary = rows.map(getSummary).join(', ');
 
   return (
     <View style={styles.columns}>
@@ -37,7 +54,7 @@ export function ChanceRows({ rows }: { rows: ChanceRow[] }): ReactElement {
               setMinHeight((tallest) => Math.max(tallest, Math.floor(nativeEvent.layout.height)))
             }
           >
-            <Text style={styles.label}>{label}</Text>
+            <Text style={layout.grow}>{label}</Text>
             <Text variant="strong" align="right" style={{ minWidth: 40 * fontScale }}>
               {percent}
             </Text>
@@ -60,9 +77,14 @@ export function ChanceRows({ rows }: { rows: ChanceRow[] }): ReactElement {
   );
 }
 
+export function ChanceRows({ rows }: { rows: ChanceRow[] }): ReactNode {
+  const isStacked = useStackedLayout();
+  if (!isStacked) return <AlignedRows rows={rows} />;
+  return rows.map((row) => <StackedRow key={row.label} row={row} />);
+}
+
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: GAP },
-  label: { flexGrow: 1, flexShrink: 1 },
   bars: { flex: 1, minWidth: 48 },
   opposites: { justifyContent: 'space-around' },
 });

@@ -3,37 +3,33 @@ import type { Lineup } from '@fmp/contract/match-facts';
 import { SIDES } from '@fmp/contract/primitives';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/Card';
-import { Crest } from '../../../ui/Crest';
+import { ClubRow } from '../../../ui/ClubRow';
 import { EmptyState } from '../../../ui/EmptyState';
-import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { GAP, GUTTER } from '../../../ui/theme';
+import { useStackedLayout } from '../../../ui/use-stacked-layout';
 import { linesOf } from './formation';
 import { PitchHalf } from './PitchHalf';
 import { TeamSheet } from './TeamSheet';
 
-/** With larger text, five names no longer fit side by side, and the starters are listed instead. */
-const MAX_PITCH_SCALE = 1.35;
-
 function EndOfPitch({ club, lineup }: { club: string; lineup: Lineup }): ReactElement {
   return (
-    <View accessible style={[layout.row, styles.end]}>
-      <Crest name={club} />
-      <Text variant="strong" style={layout.fill}>
-        {club}
-      </Text>
-      <Text variant="label" tone="muted">
-        {lineup.formation}
-      </Text>
+    <View accessible style={styles.end}>
+      <ClubRow name={club} variant="strong">
+        <Text variant="label" tone="muted">
+          {lineup.formation}
+        </Text>
+      </ClubRow>
     </View>
   );
 }
 
 export function LineupsView({ detail }: { detail: MatchDetail }): ReactElement {
   const { t } = useTranslation('detail');
-  const { fontScale } = useWindowDimensions();
+  // With large text, five names do not fit side by side, so the starters are listed instead.
+  const isStacked = useStackedLayout();
   const { match, lineups } = detail;
   const { home, away } = lineups;
 
@@ -48,7 +44,7 @@ export function LineupsView({ detail }: { detail: MatchDetail }): ReactElement {
   }
 
   const [homeLines, awayLines] = [home && linesOf(home), away && linesOf(away)];
-  const pitch = home && away && homeLines && awayLines && fontScale <= MAX_PITCH_SCALE && (
+  const pitch = home && away && homeLines && awayLines && !isStacked && (
     <Card flush>
       <EndOfPitch club={match.home.name} lineup={home} />
       <PitchHalf side="home" club={match.home.name} lines={homeLines} />

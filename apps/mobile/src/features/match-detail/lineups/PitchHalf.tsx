@@ -22,6 +22,11 @@ function Markings({ side }: { side: Side }): ReactElement {
   );
 }
 
+/** Less than an equal share of the line, so that a long name can take the rest. */
+function getMinPlayerWidth(playerCount: number): `${number}%` {
+  return `${Math.min(24, 80 / playerCount)}%`;
+}
+
 interface Props {
   side: Side;
   club: string;
@@ -47,7 +52,10 @@ export function PitchHalf({ side, club, lines }: Props): ReactElement {
       {lines.map((line) => (
         <View key={line[0]?.grid?.[0]} style={[styles.line, side === 'home' && styles.leftwards]}>
           {line.map(({ name, number }) => (
-            <View key={`${number} ${name}`} style={styles.player}>
+            <View
+              key={`${number} ${name}`}
+              style={[styles.player, { minWidth: getMinPlayerWidth(line.length) }]}
+            >
               <View style={[layout.centred, styles.shirt, { backgroundColor: palette[side] }]}>
                 <Text variant="label" tone="surface" allowFontScaling={false}>
                   {number}
@@ -73,9 +81,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   upwards: { flexDirection: 'column-reverse' },
-  line: { flexDirection: 'row', justifyContent: 'center' },
+  line: { flexDirection: 'row', justifyContent: 'space-evenly' },
   leftwards: { flexDirection: 'row-reverse' },
-  player: { flex: 1, maxWidth: '32%', alignItems: 'center', gap: 2 },
+  player: { flexShrink: 1, alignItems: 'center', gap: 2, paddingHorizontal: 1 },
   shirt: { width: 30, height: 30, borderRadius: 15 },
   name: { alignSelf: 'stretch', fontSize: 11, lineHeight: 14, fontWeight: '500' },
   markings: { alignItems: 'center', opacity: 0.16 },

@@ -5,11 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Format, useFormat } from '../../../i18n/format';
-import { layout } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { PairedValues } from '../../../ui/PairedValues';
 import { usePalette } from '../../../ui/theme';
 
-function figureOf(name: Statistic, value: number, format: Format): string {
+function formatStatistic(name: Statistic, value: number, format: Format): string {
   if (name === 'possession' || name === 'passAccuracy') return format.share(value / 100);
   return format.number(value, name === 'xg' ? 2 : 0);
 }
@@ -26,7 +25,8 @@ export function StatisticRow({ match, name, values }: Props): ReactElement {
   const format = useFormat();
   const palette = usePalette();
   const label = t(`statistics.${name}`);
-  const [home, away] = values.map((value) => figureOf(name, value, format));
+  const home = formatStatistic(name, values[0], format);
+  const away = formatStatistic(name, values[1], format);
   const total = values[0] + values[1];
   const parts = [
     { flexGrow: values[0] / total, backgroundColor: palette.home },
@@ -40,17 +40,7 @@ export function StatisticRow({ match, name, values }: Props): ReactElement {
       aria-label={`${label}: ${match.home.name} ${home}, ${match.away.name} ${away}`}
       style={styles.statistic}
     >
-      <View style={layout.row}>
-        <Text variant="strong" style={styles.figure}>
-          {home}
-        </Text>
-        <Text variant="caption" align="center" style={layout.fill}>
-          {label}
-        </Text>
-        <Text variant="strong" align="right" style={styles.figure}>
-          {away}
-        </Text>
-      </View>
+      <PairedValues label={label} home={home} away={away} />
       <View style={[styles.bar, total === 0 && { backgroundColor: palette.hairline }]}>
         {parts.map((part) => (
           <View key={part.backgroundColor} style={part} />
@@ -62,6 +52,5 @@ export function StatisticRow({ match, name, values }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   statistic: { gap: 6, paddingVertical: 4 },
-  figure: { minWidth: 40 },
   bar: { flexDirection: 'row', gap: 2, height: 6, borderRadius: 3, overflow: 'hidden' },
 });

@@ -8,6 +8,7 @@ import { useFormat } from '../../../i18n/format';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { useStackedLayout } from '../../../ui/use-stacked-layout';
 import { minuteOf } from '../../matches/use-match-words';
 
 function Mark({ event }: { event: MatchEvent }): ReactElement {
@@ -58,6 +59,7 @@ interface Props {
 export function EventRow({ event, club, score }: Props): ReactElement {
   const { t } = useTranslation(['detail', 'matches']);
   const format = useFormat();
+  const isStacked = useStackedLayout();
   const minWidth = 40 * useWindowDimensions().fontScale;
   const { type, detail, player, otherPlayer, side } = event;
   const minute = minuteOf(event.minute, event.added);
@@ -71,21 +73,24 @@ export function EventRow({ event, club, score }: Props): ReactElement {
   const result = score && format.score(score);
   const spoken = [t('matches:long.minute', { minute }), club, name, player, other, result];
   const align = side === 'away' ? 'right' : undefined;
+  const rowStyle = [layout.row, side === 'away' && styles.mirrored];
 
   return (
     <View
       accessible
       role="group"
       aria-label={spoken.filter(Boolean).join(', ')}
-      style={[layout.row, side === 'away' && styles.mirrored]}
+      style={!isStacked && rowStyle}
     >
-      <Text variant="caption" align={align} style={{ minWidth }}>
-        {t('matches:short.minute', { minute })}
-      </Text>
-      <View style={[layout.centred, styles.mark]}>
-        <Mark event={event} />
+      <View style={rowStyle}>
+        <Text variant="caption" align={align} style={{ minWidth }}>
+          {t('matches:short.minute', { minute })}
+        </Text>
+        <View style={[layout.centred, styles.mark]}>
+          <Mark event={event} />
+        </View>
       </View>
-      <View style={layout.fill}>
+      <View style={!isStacked && layout.fill}>
         <Text variant={type === 'goal' ? 'strong' : 'body'} align={align}>
           {player ?? name}
           {result && <Text variant="strong" tone={side}>{`  ${result}`}</Text>}

@@ -4,7 +4,7 @@ import { SIDES } from '@fmp/contract/primitives';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
-import { Crest } from '../../../ui/Crest';
+import { ClubRow } from '../../../ui/ClubRow';
 import { Icon } from '../../../ui/Icon';
 import { layout } from '../../../ui/layout';
 import { IconButton, SpokenTap } from '../../../ui/Tap';
@@ -73,17 +73,18 @@ export function ScoreCard({ change, elapsed, onOpen, onClose }: Props): ReactEle
             </View>
           </View>
           {SIDES.map((each) => (
-            <View key={each} style={layout.row}>
-              <Crest name={match[each].name} size={28} />
-              <Text variant={each === side ? 'heading' : 'body'} tone={tone} style={layout.fill}>
-                {match[each].name}
-              </Text>
+            <ClubRow
+              key={each}
+              name={match[each].name}
+              variant={each === side ? 'heading' : 'body'}
+              tone={tone}
+            >
               <Animated.View style={each === side && { transform: pulsing }}>
                 <Text variant="title" tone={tone}>
                   {goalsOf(match, match[each].id)}
                 </Text>
               </Animated.View>
-            </View>
+            </ClubRow>
           ))}
         </View>
       </SpokenTap>
