@@ -40,7 +40,7 @@ test('tapping a widget row opens its match', async ({ app }) => {
 
   await widget.getByRole('link', { name: 'Bodø 0, Nîmes 0, Minute 10' }).click();
 
-  await expect(app.text('Minute 10').first()).toBeVisible();
+  await expect(app.heading('Bodø 0, Nîmes 0, Minute 10')).toBeVisible();
 });
 
 test('signing out clears the widget', async ({ app }) => {
@@ -77,7 +77,7 @@ test("a Free user's locked widget opens the plans", async ({ app }) => {
 
   await widget.getByRole('link', { name: 'plans' }).click();
 
-  await expect(app.page.getByRole('heading', { name: 'Plans' })).toBeVisible();
+  await expect(app.heading('Plans')).toBeVisible();
 });
 
 test("the widget follows the app's language", async ({ app }) => {

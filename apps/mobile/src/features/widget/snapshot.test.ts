@@ -46,6 +46,14 @@ test('sorts rows as live, upcoming, finished', () => {
   ]);
 });
 
+test('sorts upcoming matches by kick-off time', () => {
+  const { timeline } = buildSnapshot({
+    matches: [upcomingMatch, createMatch('4', 'scheduled', '17:30')],
+  });
+
+  expect(timeline[0].rows.map((row) => row.score)).toEqual(['17:30', '20:00']);
+});
+
 test('states when the scores were updated', () => {
   expect(buildSnapshot().timeline[0].caption).toBe('As of 9 Jan, 15:47');
 });

@@ -35,10 +35,13 @@ const palettes = {
 const isUpcoming = (match: Match): boolean => match.status === 'scheduled';
 const canScoreChange = (match: Match): boolean => isInPlay(match) || isUpcoming(match);
 
-/** Live matches come first, then upcoming ones, because a small widget shows only the first rows. */
-function sortByStatus(matches: Match[]): Match[] {
+/** Live matches come first, then the next to start, because a small widget shows few rows. */
+function sortMatches(matches: Match[]): Match[] {
+  const upcomingMatches = matches
+    .filter(isUpcoming)
+    .sort((a, b) => Date.parse(a.kickoffAt) - Date.parse(b.kickoffAt));
   const endedMatches = matches.filter((match) => !canScoreChange(match));
-  return [...matches.filter(isInPlay), ...matches.filter(isUpcoming), ...endedMatches];
+  return [...matches.filter(isInPlay), ...upcomingMatches, ...endedMatches];
 }
 
 /** Returns when a displayed score may first be out of date, or Infinity if none can change. */
@@ -92,7 +95,7 @@ export function createSnapshot(data: WidgetData, localization: Localization): Wi
     return { palettes, timeline: [{ ...emptyEntry, emptyMessage: t('locked'), url: PLANS_LINK }] };
   }
 
-  const rows = sortByStatus(data.matches)
+  const rows = sortMatches(data.matches)
     .slice(0, PLANS[plan].trackedMatches)
     .map((match) => createRow(match, localization));
   const date = format.date(updatedAt, { day: 'numeric', month: 'short' });
