@@ -29,7 +29,9 @@ export function checkXcodeProject(iosDirectory: string, files: string[]): string
   const compiledFiles = objects
     .filter((object) => PBXSourcesBuildPhase.is(object))
     .flatMap(({ props }) => props.files)
-    .map(({ props }) => props.fileRef?.getFullPath());
+    .map(({ props }) => props.fileRef)
+    .filter((reference) => PBXFileReference.is(reference))
+    .map((reference) => reference.getFullPath());
 
   const missingFiles = [...new Set([...groupFiles, ...buildSettingFiles])].filter(
     (file) => !GENERATED_BY_POD_INSTALL.test(file) && !existsSync(path.join(iosDirectory, file)),

@@ -1,4 +1,4 @@
-export type WidgetColorName = 'surface' | 'text' | 'muted' | 'primary' | 'live' | 'warning';
+type WidgetColorName = 'surface' | 'text' | 'muted' | 'primary' | 'live' | 'warning';
 
 /** Colors as #RRGGBB. */
 export type WidgetPalette = Record<WidgetColorName, string>;
