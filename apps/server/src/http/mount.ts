@@ -42,6 +42,7 @@ function createHandler(route: Route, authenticate: Authenticate): RequestHandler
       next(timeoutError);
     }, REQUEST_TIMEOUT_MS);
     const deadline: Deadline = {
+      expiresAt: new Date(Date.now() + REQUEST_TIMEOUT_MS),
       throwIfAborted() {
         if (timeoutError) throw timeoutError;
       },

@@ -12,8 +12,13 @@ export interface Caller {
 /** Checks the bearer token and the rate limit. Returns the caller of a `user` endpoint. */
 export type Authenticate = (endpoint: Endpoint, request: Request) => Promise<Caller | undefined>;
 
-/** Call `throwIfAborted` as a transaction's last line, so that nothing commits after a 503. */
-export type Deadline = Pick<AbortSignal, 'throwIfAborted'>;
+/** Keeps a write from committing after its request has been answered with 503. */
+export interface Deadline {
+  /** System time, for a single statement to compare with `clock_timestamp()`. */
+  expiresAt: Date;
+  /** Call it as the last line of a transaction. */
+  throwIfAborted(): void;
+}
 
 type Context<E extends Endpoint> = ParsedRequestOf<E> & {
   caller: E['access'] extends 'user' ? Caller : undefined;

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
+const MINUTE_MS = 60_000;
+
 /** From a day's first moment up to, and not including, the next day's. */
 export interface DayBounds {
   start: Date;
@@ -20,6 +22,13 @@ const bounds = new LRUCache<string, DayBounds>({
     return { start: startOf(date), end: startOf(addDays(date, 1)) };
   },
 });
+const localDates = new LRUCache<string, string>({
+  max: 1000,
+  memoMethod(key) {
+    const [epochMinute, zone] = key.split(' ');
+    return DateTime.fromMillis(Number(epochMinute) * MINUTE_MS, { zone }).toFormat('yyyy-MM-dd');
+  },
+});
 
 /** An IANA zone's one spelling, or undefined if there is no such zone. */
 export function canonicalZone(name: string): string | undefined {
@@ -35,7 +44,7 @@ export function addDays(date: string, days: number): string {
 }
 
 export function localDate(moment: Date, zone: string): string {
-  return DateTime.fromJSDate(moment, { zone }).toFormat('yyyy-MM-dd');
+  return localDates.memo(`${Math.floor(moment.getTime() / MINUTE_MS)} ${zone}`);
 }
 
 export function dayBounds(date: string, zone: string): DayBounds {

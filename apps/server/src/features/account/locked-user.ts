@@ -1,6 +1,5 @@
 import { announce } from '../../db/changes.ts';
 import type { Row, Transaction } from '../../db/database.ts';
-import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Services } from '../../services.ts';
 
@@ -13,19 +12,13 @@ export interface LockedUser {
   now: Date;
 }
 
-const lockUser = definePreparedQuery((q) =>
-  q.prepare({ id: 'pg/uuid@1' }, ({ id }) =>
-    q.orm.public.User.where({ id }).forNoKeyUpdate().prepared.first(),
-  ),
-);
-
 export function withUserLock<Result>(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   id: string,
   work: (locked: LockedUser) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const user = await lockUser(tx, { id });
+    const user = await tx.orm.public.User.where({ id }).forNoKeyUpdate().first();
     if (!user) throw new ApiError('unauthorized');
     return work({ tx, user, now: clock.now() });
   });

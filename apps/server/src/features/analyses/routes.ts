@@ -35,9 +35,12 @@ export function analysisRoutes(services: UserServices): Route[] {
       ...forecast,
       markets: forecast.markets
         .filter(({ market }) => !lockedMarkets.includes(market))
-        .map((estimate) =>
-          forecast.engine === 'stat' ? { ...estimate, record: recordOf(estimate) } : estimate,
-        ),
+        .map((estimate) => ({
+          market: estimate.market,
+          line: estimate.line,
+          chances: estimate.chances,
+          record: forecast.engine === 'stat' ? recordOf(estimate) : undefined,
+        })),
     }));
     return { ...analysis, forecasts, lockedMarkets };
   }

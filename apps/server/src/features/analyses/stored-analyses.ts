@@ -2,7 +2,6 @@ import { type Analysis, type AnalysisRequest, ENGINES, Headline } from '@fmp/con
 import { MarketEstimate, ScorelineEstimate } from '@fmp/contract/estimates';
 import * as v from 'valibot';
 import type { Queries, Row } from '../../db/database.ts';
-import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { found } from '../../http/api-error.ts';
 import type { Draft } from './draft.ts';
 
@@ -31,7 +30,7 @@ const Estimates = v.object({
   scorelineEstimates: v.array(v.object({ engine, ...ScorelineEstimate.entries })),
 });
 
-function aboutOf(row: Pick<Row<'Analysis'>, keyof About>): About {
+export function toAbout(row: Pick<Row<'Analysis'>, keyof About>): About {
   const { id, createdAt, matchId, homeName, awayName, source, sample } = row;
   return {
     id,
@@ -45,24 +44,12 @@ function aboutOf(row: Pick<Row<'Analysis'>, keyof About>): About {
   };
 }
 
-const insertRow = definePreparedQuery((q) =>
-  q.prepare({ rowJson: 'pg/text@1' }, ({ rowJson }) =>
-    q.raw.sql`
-      insert into "Analysis" select * from json_populate_record(null::"Analysis", ${rowJson}::json)
-      on conflict do nothing returning id`
-      .returnsRow({ id: 'pg/text@1' })
-      .build(),
-  ),
-);
-
-/** Stores an analysis, or gives undefined if one of that id is already there. */
-export async function insertAnalysis(
-  q: Queries,
+export function toAnalysisRow(
   owner: Pick<Row<'Analysis'>, 'id' | 'userId' | 'createdAt'>,
   request: AnalysisRequest,
   { forecasts, ...draft }: Draft,
-): Promise<WholeAnalysis | undefined> {
-  const row = {
+): Row<'Analysis'> {
+  return {
     ...owner,
     ...draft,
     engine: request.engine,
@@ -71,14 +58,17 @@ export async function insertAnalysis(
       ({ markets: _markets, scorelines: _scorelines, ...headline }) => headline,
     ),
     marketEstimates: forecasts.flatMap((own) =>
-      own.markets.map((estimate) => ({ engine: own.engine, ...estimate })),
+      own.markets.map(({ market, line, chances }) => ({
+        engine: own.engine,
+        market,
+        line,
+        chances,
+      })),
     ),
     scorelineEstimates: forecasts.flatMap((own) =>
       own.scorelines.map((estimate) => ({ engine: own.engine, ...estimate })),
     ),
   };
-  const [inserted] = await insertRow(q, { rowJson: JSON.stringify(row) });
-  return inserted ? { ...aboutOf(row), forecasts } : undefined;
 }
 
 export async function findAnalysis(
@@ -98,7 +88,7 @@ export async function findAnalysis(
       );
     return { ...headline, markets: own(marketEstimates), scorelines: own(scorelineEstimates) };
   });
-  return { analysis: { ...aboutOf(row), forecasts }, inputs: row.inputs };
+  return { analysis: { ...toAbout(row), forecasts }, inputs: row.inputs };
 }
 
 export async function pageOfAnalyses(
@@ -116,6 +106,6 @@ export async function pageOfAnalyses(
     .all();
   const analyses = rows
     .slice(0, PAGE_SIZE)
-    .map((row) => ({ ...aboutOf(row), headlines: v.parse(Headlines, row.headlines) }));
+    .map((row) => ({ ...toAbout(row), headlines: v.parse(Headlines, row.headlines) }));
   return { analyses, next: rows.length > PAGE_SIZE ? (analyses.at(-1)?.id ?? null) : null };
 }

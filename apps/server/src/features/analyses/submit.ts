@@ -6,11 +6,11 @@ import type { Pair } from '@fmp/contract/primitives';
 import { createCache } from '../../db/cache.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Caller, Deadline } from '../../http/route.ts';
-import { type UserServices, withUserLock } from '../account/locked-user.ts';
-import { spendAnalysis } from '../allowance/spend.ts';
+import type { UserServices } from '../account/locked-user.ts';
 import { ratingsSummary } from '../ratings/stored-ratings.ts';
 import { type Draft, draftListed, draftTyped } from './draft.ts';
-import { findAnalysis, insertAnalysis, type WholeAnalysis } from './stored-analyses.ts';
+import { spendAndSave } from './spend-and-save.ts';
+import { findAnalysis, toAbout, toAnalysisRow, type WholeAnalysis } from './stored-analyses.ts';
 import type { Subject } from './subject.ts';
 
 type Submit = (
@@ -21,10 +21,9 @@ type Submit = (
 
 /** Works an analysis out, then saves it and pays for it in one transaction, at most once a key. */
 export function createSubmit(
-  services: UserServices,
+  { db, changes, clock }: UserServices,
   readSubject: (matchId: string) => Promise<Subject>,
 ): Submit {
-  const { db, changes } = services;
   const averages = createCache<Pair | undefined>(changes, { max: 1, keyedBy: 'setting' });
 
   async function draft({ plan }: Caller, request: AnalysisRequest): Promise<Draft> {
@@ -41,19 +40,10 @@ export function createSubmit(
     const { userId } = caller;
     const id = `a_${hash('sha256', userId + request.idempotencyKey, 'base64url').slice(0, 22)}`;
     try {
-      const worked = await draft(caller, request);
-      return await withUserLock(services, userId, async (locked) => {
-        const analysis = await insertAnalysis(
-          locked.tx,
-          { id, userId, createdAt: locked.now },
-          request,
-          worked,
-        );
-        if (!analysis) throw new ApiError('key_reused');
-        await spendAnalysis(locked, caller.plan);
-        deadline.throwIfAborted();
-        return analysis;
-      });
+      const computed = await draft(caller, request);
+      const row = toAnalysisRow({ id, userId, createdAt: clock.now() }, request, computed);
+      await spendAndSave(db, caller, row, deadline);
+      return { ...toAbout(row), forecasts: computed.forecasts };
     } catch (error) {
       // Whatever would refuse it now, a retry gets the analysis that its first try paid for.
       const first = error instanceof ApiError && (await findAnalysis(db, userId, id));
