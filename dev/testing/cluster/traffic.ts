@@ -15,13 +15,13 @@ const PREMIUM_ROUNDS = 3;
 const THINK_TIME_MS = 500;
 
 /** The writes that the API acknowledged to one user. */
-export interface AcknowledgedWrites {
+interface AcknowledgedWrites {
   userId: string;
   analysisIds: string[];
   rewardIds: string[];
 }
 
-export interface TrafficReport {
+interface TrafficReport {
   users: AcknowledgedWrites[];
   /** Every failure other than a 503 or a lost connection, which are retried. */
   errors: unknown[];
