@@ -9,6 +9,9 @@
     <style>
       html, body, #root { height: 100%; margin: 0; }
       #root { display: flex; }
+      /* A covered screen keeps its layout, as on a phone. With `display: none`, FlashList would
+         measure every row as 0 px high and mount them all. */
+      [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
       /* Inter is at least as wide as Roboto and San Francisco, and the same on every machine. */
       body [dir], body input[class] { font-family: Hyphen, Inter, sans-serif; }
       /* Unlike those fonts, Inter widens its hyphen along with tabular figures. */

@@ -25,7 +25,10 @@ export function findTextLayoutErrors(page) {
     function* getWords(root) {
       const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
       for (let node = walker.nextNode(); node; node = walker.nextNode()) {
-        if (!node.parentElement.checkVisibility({ opacityProperty: true })) continue;
+        if (
+          !node.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })
+        )
+          continue;
         const ancestors = getAncestors(node.parentElement.closest('div, body'));
         for (const { 0: text, index } of node.data.matchAll(WORD_PATTERN)) {
           const range = new Range();

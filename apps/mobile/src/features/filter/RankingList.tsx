@@ -1,6 +1,6 @@
 import type { Ranking } from '@fmp/contract/filter';
 import type { Match } from '@fmp/contract/matches';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/format';
@@ -29,7 +29,11 @@ export function RankingList({ question, query, onChange }: Props): ReactElement 
   const format = useFormat();
   const now = useNow();
   const [onlyAhead, setOnlyAhead] = useState(false);
-  const { matches = [], leagues = [], date, staleSince } = query.data ?? {};
+  const { matches = [], leagues, date, staleSince } = query.data ?? {};
+  const leaguesById = useMemo(
+    () => new Map(leagues?.map((league) => [league.id, league])),
+    [leagues],
+  );
   const shown = onlyAhead ? matches.filter((match) => isAhead(match, now)) : matches;
   const emptiness = matches.length > 0 ? 'notStarted' : 'all';
 
@@ -51,7 +55,7 @@ export function RankingList({ question, query, onChange }: Props): ReactElement 
       renderItem={({ item, index }) => (
         <RankedRow
           match={item}
-          league={leagues.find(({ id }) => id === item.league)}
+          league={leaguesById.get(item.league)}
           index={index}
           count={shown.length}
         />
