@@ -4,10 +4,12 @@ import express, { type Express, type Request, type RequestHandler } from 'expres
 import * as v from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '../db/connection.ts';
 import { ApiError } from './api-error.ts';
-import { MIN_BYTES_TO_COMPRESS, PreparedReply } from './prepared-reply.ts';
+import { PreparedReply } from './prepared-reply.ts';
 import type { Authenticate, Deadline, Route } from './route.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
+/** A smaller response arrives in one round trip, so compressing it would cost CPU and save no time. */
+const TCP_INITIAL_WINDOW_BYTES = 14_000;
 
 function parseRequest(endpoint: Endpoint, request: Request): Record<string, unknown> {
   const parts: Record<string, unknown> = {};
@@ -68,6 +70,6 @@ export function mount(app: Express, route: Route, authenticate: Authenticate): v
   const { method, path, body, conditional } = route.endpoint;
   const middleware: RequestHandler[] = [];
   if (body) middleware.push(rejectOversizedBody, express.json({ limit: MAX_BODY_BYTES }));
-  if (!conditional) middleware.push(compression({ threshold: MIN_BYTES_TO_COMPRESS }));
+  if (!conditional) middleware.push(compression({ threshold: TCP_INITIAL_WINDOW_BYTES }));
   app[method](path, ...middleware, createHandler(route, authenticate));
 }

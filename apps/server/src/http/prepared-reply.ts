@@ -3,8 +3,8 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
 
-/** A smaller body fits TCP's initial window, and compressing it would double its CPU cost. */
-export const MIN_BYTES_TO_COMPRESS = 8192;
+/** Compressing a smaller body would double the CPU cost of its request. */
+const MIN_BYTES_TO_COMPRESS = 8192;
 
 /** A polled endpoint's answer. Keep one, and it is serialised and compressed once for everybody. */
 export class PreparedReply<Value> {

@@ -11,7 +11,7 @@ import { type Pair, SIDES, type Side } from '@fmp/contract/primitives';
 import { type FormRow, typedPreMatch } from '@fmp/model/forecast/rows';
 import type { Row } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { oddsForecast, statisticalForecast } from './engines.ts';
+import { getUneditedForecast, oddsForecast, statisticalForecast } from './engines.ts';
 import type { Subject } from './subject.ts';
 
 type About =
@@ -76,6 +76,7 @@ export function draftListed(
       stat() {
         if (!preMatch)
           throw new ApiError('unavailable', { detail: 'The worker has yet to rate this match' });
+        if (edited.length === 0) return getUneditedForecast(preMatch);
         return statisticalForecast(preMatch, {
           home: { stored: inputs.rows.home, typed: rows.home },
           away: { stored: inputs.rows.away, typed: rows.away },

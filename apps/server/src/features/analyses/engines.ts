@@ -47,6 +47,15 @@ export function statisticalForecast(preMatch: PreMatch, edits?: Edits): Forecast
   };
 }
 
+const uneditedForecasts = new WeakMap<PreMatch, Forecast>();
+
+/** Computed once per cached `preMatch`. Callers share the result and must not mutate it. */
+export function getUneditedForecast(preMatch: PreMatch): Forecast {
+  const result = uneditedForecasts.get(preMatch) ?? statisticalForecast(preMatch);
+  uneditedForecasts.set(preMatch, result);
+  return result;
+}
+
 export function oddsForecast(typed: TypedOdds): Forecast {
   const odds = completeOdds(typed);
   if ('code' in odds)

@@ -4,17 +4,24 @@ import { ODDS_RANGE, type Odds, type TypedOdds } from '@fmp/contract/odds';
 import type { PreMatch } from '@fmp/model/ratings/pre-match';
 import { createBatchCache } from '../../db/cache.ts';
 import type { Queries } from '../../db/database.ts';
-import { definePreparedQuery, TEXT_LIST } from '../../db/prepared-query.ts';
 import { found } from '../../http/api-error.ts';
 import type { Services } from '../../services.ts';
-import { readListings } from '../matches/listings.ts';
+import { queryMatchRows } from '../matches/listings.ts';
+import { toMatch } from '../matches/match-view.ts';
 import { readPreMatches } from '../ratings/stored-ratings.ts';
 import { readRecentMatches } from './recent-matches.ts';
+
+const MAX_CACHED_MATCHES = 5000;
 
 /** All that analysing a listed match needs. None of it depends on who asks. */
 export interface Subject {
   inputs: AnalysisInputs;
   sample: boolean;
+  preMatch?: PreMatch;
+}
+
+/** The part of a subject that depends on earlier matches, and not on the live score. */
+interface Form extends Pick<AnalysisInputs, 'rows' | 'basis'> {
   preMatch?: PreMatch;
 }
 
@@ -25,44 +32,52 @@ function prefilledOdds(odds: Odds | null): TypedOdds {
   return { home, draw, away, over, under };
 }
 
-const queryOdds = definePreparedQuery((q) =>
-  q.prepare({ matchIds: TEXT_LIST }, ({ matchIds }) =>
-    q.orm.public.Match.select('id', 'odds')
-      .where((match) => match.id.in(matchIds))
-      .prepared.all(),
-  ),
-);
-
-async function readSubjects(q: Queries, matchIds: string[]): Promise<Map<string, Subject>> {
-  const [listings, preMatches, recentMatches, oddsRows] = await Promise.all([
-    readListings(q, matchIds),
+/** Each of `fixtureKeys` is a space-separated list that starts with a match id. */
+async function readForms(q: Queries, fixtureKeys: string[]): Promise<Map<string, Form>> {
+  const getMatchId = (fixtureKey: string): string => fixtureKey.slice(0, fixtureKey.indexOf(' '));
+  const matchIds = fixtureKeys.map(getMatchId);
+  const [preMatches, recentMatches] = await Promise.all([
     readPreMatches(q, matchIds),
     readRecentMatches(q, matchIds),
-    queryOdds(q, { matchIds }),
   ]);
-  const subjects = new Map<string, Subject>();
-  for (const { id, odds } of oddsRows) {
-    const listing = listings.get(id);
-    if (!listing) continue;
-    const rows = recentMatches.get(id) ?? { home: [], away: [] };
-    const basis = hash('sha1', JSON.stringify(rows), 'base64url');
-    subjects.set(id, {
-      inputs: { match: listing.match, rows, basis, odds: prefilledOdds(odds as Odds | null) },
-      sample: listing.league.sample,
-      preMatch: preMatches.get(id),
-    });
-  }
-  return subjects;
+  return new Map(
+    fixtureKeys.map((fixtureKey) => {
+      const matchId = getMatchId(fixtureKey);
+      const rows = recentMatches.get(matchId) ?? { home: [], away: [] };
+      const basis = hash('sha1', JSON.stringify(rows), 'base64url');
+      return [fixtureKey, { rows, basis, preMatch: preMatches.get(matchId) }];
+    }),
+  );
 }
 
 export function createSubjectReader({
   db,
   changes,
 }: Pick<Services, 'db' | 'changes'>): (matchId: string) => Promise<Subject> {
-  const getSubject = createBatchCache(
+  const getMatchRow = createBatchCache(
     changes,
-    { max: 5000, keyedBy: 'match', clearedBy: ['ratings'] },
-    (matchIds) => readSubjects(db, matchIds),
+    { max: MAX_CACHED_MATCHES, keyedBy: 'match' },
+    async (matchIds) => {
+      const rows = await queryMatchRows(db, { matchIds });
+      return new Map(rows.map((row) => [row.id, row]));
+    },
   );
-  return async (matchId) => found(await getSubject(matchId));
+  // A fixture key is never a match id, so a live update evicts nothing here. A 'match' change
+  // without ids, such as a team's new name, still evicts everything.
+  const getForm = createBatchCache(
+    changes,
+    { max: MAX_CACHED_MATCHES, keyedBy: 'match', clearedBy: ['ratings'] },
+    (fixtureKeys) => readForms(db, fixtureKeys),
+  );
+
+  return async (matchId) => {
+    const row = found(await getMatchRow(matchId));
+    const fixtureKey = `${matchId} ${row.date} ${row.homeTeamId} ${row.awayTeamId}`;
+    const { rows, basis, preMatch } = found(await getForm(fixtureKey));
+    return {
+      inputs: { match: toMatch(row), rows, basis, odds: prefilledOdds(row.odds as Odds | null) },
+      sample: row.league.sample,
+      preMatch,
+    };
+  };
 }

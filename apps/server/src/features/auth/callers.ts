@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { createBatchCache, MAX_CACHED_USERS } from '../../db/cache.ts';
 import type { Database } from '../../db/database.ts';
@@ -9,7 +10,7 @@ import type { Claims, TokenSigner } from './tokens.ts';
 
 interface UserAccess {
   timeZone: string;
-  sessions: { id: string }[];
+  sessionIds: string[];
   entitlements: Grant[];
 }
 
@@ -25,7 +26,12 @@ const queryUserAccess = definePreparedQuery((q) =>
 
 async function readUserAccess(db: Database, userIds: string[]): Promise<Map<string, UserAccess>> {
   const rows = await queryUserAccess(db, { userIds });
-  return new Map(rows.map(({ id, ...access }) => [id, access]));
+  return new Map(
+    rows.map(({ id, timeZone, sessions, entitlements }) => [
+      id,
+      { timeZone, sessionIds: sessions.map((session) => session.id), entitlements },
+    ]),
+  );
 }
 
 /**
@@ -36,7 +42,7 @@ export function createCallerResolver(
   { db, changes, clock }: UserServices,
   signer: TokenSigner,
 ): (authorization?: string) => Promise<Caller | null> {
-  const claimsByHeader = new LRUCache<string, Claims>({ max: MAX_CACHED_USERS });
+  const claimsByDigest = new LRUCache<string, Claims>({ max: MAX_CACHED_USERS });
   const getUserAccess = createBatchCache(
     changes,
     { max: MAX_CACHED_USERS, keyedBy: 'user' },
@@ -44,21 +50,25 @@ export function createCallerResolver(
   );
 
   async function verifyHeader(authorization: string): Promise<Claims | null> {
+    // A digest takes a quarter of the header's memory.
+    const digest = hash('sha256', authorization, 'base64');
+    const cached = claimsByDigest.get(digest);
+    if (cached) return cached;
     const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
     const claims = token ? await signer.verify(token, 'access') : null;
-    if (claims) claimsByHeader.set(authorization, claims);
+    if (claims) claimsByDigest.set(digest, claims);
     return claims;
   }
 
   return async (authorization = '') => {
-    const claims = claimsByHeader.get(authorization) ?? (await verifyHeader(authorization));
+    const claims = await verifyHeader(authorization);
     const now = clock.now();
     // Cached claims can outlive their token.
     if (!claims || claims.expiresAt <= now.getTime()) return null;
 
     const { userId, sessionId } = claims;
     const access = await getUserAccess(userId);
-    if (!access?.sessions.some(({ id }) => id === sessionId)) return null;
+    if (!access?.sessionIds.includes(sessionId)) return null;
     return { userId, timeZone: access.timeZone, plan: currentPlan(access.entitlements, now).id };
   };
 }

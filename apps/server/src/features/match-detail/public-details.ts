@@ -2,17 +2,8 @@ import type { MatchDetail } from '@fmp/contract/match-detail';
 import type { Lineups, MatchEvent, Pressure, Statistics } from '@fmp/contract/match-facts';
 import type { Queries } from '../../db/database.ts';
 import { definePreparedQuery, TEXT_LIST } from '../../db/prepared-query.ts';
+import { queryMatchRows } from '../matches/listings.ts';
 import { pair, toLeague, toMatch } from '../matches/match-view.ts';
-
-const queryMatches = definePreparedQuery((q) =>
-  q.prepare({ matchIds: TEXT_LIST }, ({ matchIds }) =>
-    q.orm.public.Match.include('home')
-      .include('away')
-      .include('league')
-      .where((match) => match.id.in(matchIds))
-      .prepared.all(),
-  ),
-);
 
 const queryFacts = definePreparedQuery((q) =>
   q.prepare({ matchIds: TEXT_LIST }, ({ matchIds }) =>
@@ -33,7 +24,7 @@ const queryEvents = definePreparedQuery((q) =>
 /** The details of the stored matches among `matchIds`, as a user without an analysis sees them. */
 export async function readPublicDetails(q: Queries, matchIds: string[]): Promise<MatchDetail[]> {
   const [matchRows, factRows, eventRows] = await Promise.all([
-    queryMatches(q, { matchIds }),
+    queryMatchRows(q, { matchIds }),
     queryFacts(q, { matchIds }),
     queryEvents(q, { matchIds }),
   ]);

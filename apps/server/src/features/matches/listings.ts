@@ -24,6 +24,17 @@ const queryListings = definePreparedQuery((q) =>
   ),
 );
 
+/** Every column of the matches, with their teams and league. */
+export const queryMatchRows = definePreparedQuery((q) =>
+  q.prepare({ matchIds: TEXT_LIST }, ({ matchIds }) =>
+    q.orm.public.Match.include('home')
+      .include('away')
+      .include('league')
+      .where((match) => match.id.in(matchIds))
+      .prepared.all(),
+  ),
+);
+
 /** The stored matches among `ids`, by id. The map is ordered by kick-off and then by id. */
 export async function readListings(q: Queries, ids: string[]): Promise<Map<string, Listing>> {
   const rows = await queryListings(q, { ids });

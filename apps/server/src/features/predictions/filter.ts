@@ -1,10 +1,9 @@
-import { rounded } from '@fmp/contract/estimates';
+import { type MarketEstimate, rounded } from '@fmp/contract/estimates';
 import type { RankedMatch, Ranking } from '@fmp/contract/filter';
 import { MARKETS, type MarketId, type Outcome } from '@fmp/contract/markets';
 import type { MatchStatus } from '@fmp/contract/matches';
 import { forecast } from '@fmp/model/forecast/forecast';
-import { priceMarket } from '@fmp/model/markets/price';
-import type { ScoreDistribution } from '@fmp/model/scores/distribution';
+import { priceMarkets } from '@fmp/model/markets/price';
 import { createBatchCache } from '../../db/cache.ts';
 import type { Queries } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
@@ -14,7 +13,7 @@ import { collectLeagues, createListingReader } from '../matches/listings.ts';
 import { readPreMatches } from '../ratings/stored-ratings.ts';
 
 /** The matches of two full days, which covers today in every time zone. */
-const MAX_CACHED_DISTRIBUTIONS = 2500;
+const MAX_PRICED_MATCHES = 2500;
 const EXCLUDED_STATUSES: MatchStatus[] = ['postponed', 'cancelled'];
 
 interface Question {
@@ -28,40 +27,40 @@ type RankMatches = (
   day: DayBounds,
 ) => Promise<Pick<Ranking, 'leagues' | 'matches'>>;
 
-async function readDistributions(
+async function readEstimates(
   q: Queries,
   matchIds: string[],
-): Promise<Map<string, ScoreDistribution>> {
+): Promise<Map<string, MarketEstimate[]>> {
   const preMatches = await readPreMatches(q, matchIds);
-  return new Map([...preMatches].map(([id, preMatch]) => [id, forecast(preMatch).distribution]));
+  return new Map(
+    [...preMatches].map(([id, preMatch]) => [id, priceMarkets(forecast(preMatch).distribution)]),
+  );
 }
 
-function priceOutcome(
-  distribution: ScoreDistribution,
-  { market, line, outcome }: Question,
-): number {
+function findProbability(estimates: MarketEstimate[], { market, line, outcome }: Question): number {
+  const estimate = estimates.find((each) => each.market === market && each.line === (line ?? null));
   const outcomeIndex = (MARKETS[market].outcomes as readonly Outcome[]).indexOf(outcome);
-  return rounded(priceMarket(distribution, market, line ?? null).chances[outcomeIndex] ?? 0);
+  return rounded(estimate?.chances[outcomeIndex] ?? 0);
 }
 
 /** Prices from the ratings, as an analysis does, so matches that were never published rank too. */
 export function createMatchRanker(services: Pick<Services, 'db' | 'changes'>): RankMatches {
   const { db, changes } = services;
   const readListings = createListingReader(services);
-  const getDistribution = createBatchCache(
+  const getEstimates = createBatchCache(
     changes,
-    { max: MAX_CACHED_DISTRIBUTIONS, keyedBy: 'match', clearedBy: ['ratings'] },
-    (matchIds) => readDistributions(db, matchIds),
+    { max: MAX_PRICED_MATCHES, keyedBy: 'match', clearedBy: ['ratings'] },
+    (matchIds) => readEstimates(db, matchIds),
   );
 
   return async (question, day) => {
     const [start, end] = [day.start.getTime(), day.end.getTime()];
     const listings = await readListings(await readMatchIds(db, { inPlayFrom: start, start, end }));
-    const distributions = await Promise.all(listings.map(({ match }) => getDistribution(match.id)));
+    const estimatesByIndex = await Promise.all(listings.map(({ match }) => getEstimates(match.id)));
     const priced = listings.flatMap(({ match, league }, index) => {
-      const distribution = distributions[index];
-      if (!distribution || EXCLUDED_STATUSES.includes(match.status)) return [];
-      const ranked: RankedMatch = { probability: priceOutcome(distribution, question), ...match };
+      const estimates = estimatesByIndex[index];
+      if (!estimates || EXCLUDED_STATUSES.includes(match.status)) return [];
+      const ranked: RankedMatch = { probability: findProbability(estimates, question), ...match };
       return { match: ranked, league };
     });
     // The sort is stable, so equal probabilities stay ordered by kick-off and then by id.
