@@ -8,6 +8,8 @@ const tomorrow = Array.from({ length: 60 }, (_, index) => ({
   kickoff: '2027-01-10T15:00:00Z',
 }));
 
+const isReference = (request) => /^(players|transfers)/.test(request);
+
 async function withPlan(plan, ...matches) {
   const t = await feedForTest();
   t.provider.plan = plan;
@@ -32,7 +34,6 @@ test("other work leaves part of each minute's requests to live scores, and goes 
 
 test('reference data gives way first as the day runs out, and resumes the next day', async () => {
   const { run, clock } = await withPlan({ day: 950, minute: 900 }, ...tomorrow);
-  const isReference = (request) => /^(players|transfers)/.test(request);
 
   const first = await run();
   expect(first.filter((request) => request.startsWith('odds'))).toHaveLength(60);
@@ -43,6 +44,13 @@ test('reference data gives way first as the day runs out, and resumes the next d
 
   clock.set('2027-01-11T00:01:00Z');
   expect((await run()).filter(isReference).length).toBeGreaterThan(200);
+});
+
+test("reference data leaves enough requests for today's in-play statistics", async () => {
+  // 823 requests remain after urgent work: 97 above the live reserve and margin, but statistics need 110.
+  const { run } = await withPlan({ day: 950, minute: 900 }, ...tomorrow);
+
+  expect((await run()).filter(isReference)).toEqual([]);
 });
 
 test('a small plan slows live scores down so that they last to the final whistle', async () => {

@@ -1,5 +1,5 @@
 import { isInPlay } from '@fmp/contract/matches';
-import type { Quota } from '../../ports/feed.ts';
+import { MATCH_BATCH, type Quota } from '../../ports/feed.ts';
 import type { FeedContext, StoreContext } from './context.ts';
 import { followedLeagues, matchesBetween } from './followed.ts';
 import type { Priority } from './kinds.ts';
@@ -52,10 +52,14 @@ export async function spend<Result>(
   }
 }
 
-/** What live scores still need before the quota is renewed at midnight UTC. */
-async function liveNeeds(
-  context: StoreContext,
-): Promise<{ playTime: number; results: number; requests: number }> {
+interface RemainingPlay {
+  /** Milliseconds during which at least one match is in play. */
+  playTime: number;
+  matchCount: number;
+}
+
+/** Measures the followed matches that remain before the quota resets at midnight UTC. */
+async function readRemainingPlay(context: StoreContext): Promise<RemainingPlay> {
   const now = context.clock.now().getTime();
   const midnight = startOf(DAY, now) + DAY;
   const matches = (
@@ -69,22 +73,37 @@ async function liveNeeds(
     playTime += end - Math.max(kickoff, countedUntil);
     countedUntil = end;
   }
-  return { playTime, results: matches.length, requests: playTime / LIVE_PACE + matches.length };
+  return { playTime, matchCount: matches.length };
+}
+
+/** Estimates the requests that work of `priority` must leave for today's remaining matches. */
+async function estimateReservedRequests(
+  context: StoreContext,
+  priority: Priority,
+): Promise<number> {
+  if (!priority.leaves) return 0;
+  const { playTime, matchCount } = await readRemainingPlay(context);
+  const scoreRequests = playTime / LIVE_PACE + matchCount;
+  // Statistics take one request a minute for each batch of simultaneous matches.
+  const statisticsRequests = Math.max(playTime, (matchCount * MATCH_LENGTH) / MATCH_BATCH) / MINUTE;
+  return scoreRequests + (priority.reservesStatistics ? statisticsRequests : 0);
 }
 
 /** Gives a check, to make before each request, that work of this priority may still go on. */
 export async function createAllowance(
   context: FeedContext,
-  { leaves }: Priority,
+  priority: Priority,
 ): Promise<() => Promise<boolean>> {
   if (!context.feed.quota) return async () => true;
-  const forLive = leaves ? (await liveNeeds(context)).requests : 0;
+  const { leaves } = priority;
+  const reservedRequests = await estimateReservedRequests(context, priority);
   return async () => {
     const quota = await readQuota(context);
     if (!quota) return true;
     const { dayLimit, dayLeft, minuteLimit, minuteLeft, readAt } = quota;
     if (dayLeft <= 0) return context.clock.now().getTime() - readAt >= RECHECK_SPENT_AFTER;
-    const reserve = Math.min(forLive, LARGEST_RESERVE * dayLimit) + (leaves?.day ?? 0) * dayLimit;
+    const reserve =
+      Math.min(reservedRequests, LARGEST_RESERVE * dayLimit) + (leaves?.day ?? 0) * dayLimit;
     return dayLeft > reserve && minuteLeft > (leaves?.minute ?? 0) * minuteLimit;
   };
 }
@@ -93,6 +112,6 @@ export async function createAllowance(
 export async function affordablePace(context: FeedContext): Promise<number> {
   const quota = await readQuota(context);
   if (!quota || quota.dayLeft <= 0) return 0;
-  const { playTime, results } = await liveNeeds(context);
-  return playTime / Math.max(quota.dayLeft - results, quota.dayLeft / 2);
+  const { playTime, matchCount } = await readRemainingPlay(context);
+  return playTime / Math.max(quota.dayLeft - matchCount, quota.dayLeft / 2);
 }

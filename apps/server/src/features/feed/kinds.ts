@@ -3,14 +3,24 @@ import { MINUTE } from './timing.ts';
 export interface Priority {
   /** The shares of the day's and the minute's requests that it leaves for more urgent work. */
   leaves?: { day: number; minute: number };
+  /** Whether it also leaves the requests that today's in-play statistics will need. */
+  reservesStatistics?: boolean;
   retryAfter: number;
 }
 
 const LIVE: Priority = { retryAfter: 0 };
 const FIXTURES: Priority = { leaves: { day: 0, minute: 0.1 }, retryAfter: 5 * MINUTE };
 const DETAILS: Priority = { leaves: { day: 0.05, minute: 0.2 }, retryAfter: MINUTE };
-const MATCH_DAY: Priority = { leaves: { day: 0.15, minute: 0.3 }, retryAfter: 15 * MINUTE };
-const REFERENCE: Priority = { leaves: { day: 0.35, minute: 0.5 }, retryAfter: 60 * MINUTE };
+const MATCH_DAY: Priority = {
+  leaves: { day: 0.1, minute: 0.3 },
+  reservesStatistics: true,
+  retryAfter: 15 * MINUTE,
+};
+const REFERENCE: Priority = {
+  leaves: { day: 0.3, minute: 0.5 },
+  reservesStatistics: true,
+  retryAfter: 60 * MINUTE,
+};
 
 /** Every kind of data that is fetched, the most urgent first. */
 export const KINDS = {
