@@ -16,6 +16,9 @@ export const systemReminders: Reminders = {
     Notifications.addNotificationRequest({ id, title, body, userInfo, fireDate: new Date(fireAt) });
     return 'exact';
   },
-  cancel: async (id) => Notifications.removePendingNotificationRequests([id]),
+  async cancel(id) {
+    Notifications.removePendingNotificationRequests([id]);
+    Notifications.removeDeliveredNotifications([id]);
+  },
   openSettings: () => Linking.openSettings(),
 };

@@ -78,6 +78,7 @@ describe('on iOS', () => {
     requestPermissions: jest.fn(),
     addNotificationRequest: jest.fn(),
     removePendingNotificationRequests: jest.fn(),
+    removeDeliveredNotifications: jest.fn(),
     addListener() {},
     removeListeners() {},
   };
@@ -119,5 +120,11 @@ describe('on iOS', () => {
     await systemReminders.cancel('7');
 
     expect(nativeModule.removePendingNotificationRequests).toHaveBeenCalledWith(['7']);
+  });
+
+  test('dismisses a delivered notification on cancellation', async () => {
+    await systemReminders.cancel('7');
+
+    expect(nativeModule.removeDeliveredNotifications).toHaveBeenCalledWith(['7']);
   });
 });

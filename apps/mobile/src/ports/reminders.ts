@@ -16,7 +16,7 @@ export interface Reminders {
   requestPermission(): Promise<boolean>;
   /** Replaces any reminder of the same id. Without leave to set exact alarms, it may fire late. */
   schedule(reminder: Reminder): Promise<'exact' | 'inexact'>;
-  /** An unknown id is ignored. */
+  /** Also dismisses the notification if it was already delivered. An unknown `id` is ignored. */
   cancel(id: string): Promise<void>;
   /** Opens the page of the system's settings that grants a permission. */
   openSettings(permission: 'notifications' | 'exactAlarms'): Promise<void>;
