@@ -4,6 +4,7 @@ import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { GAP, GUTTER, type Tone, usePalette } from '../../ui/theme';
+import { useStackedLayout } from '../../ui/use-stacked-layout';
 
 export interface Column<Row> {
   /** A few letters over the column. */
@@ -40,6 +41,7 @@ interface Props<Row> {
 export function FigureTable<Row>({ title, rows, subject, columns = [] }: Props<Row>): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const isStacked = useStackedLayout();
 
   const cells = (content: (column: Column<Row>) => ReactNode): ReactElement => (
     <View style={styles.cells}>
@@ -72,7 +74,7 @@ export function FigureTable<Row>({ title, rows, subject, columns = [] }: Props<R
               {number}
             </Text>
           )}
-          {badge}
+          {!isStacked && badge}
           <View style={layout.fill}>
             <Text variant={highlight ? 'strong' : 'body'}>{name}</Text>
             {detail !== undefined && <Text variant="caption">{detail}</Text>}

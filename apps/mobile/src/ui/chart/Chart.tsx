@@ -74,7 +74,7 @@ export function Chart({ option, height, summary }: Props): ReactElement {
         setWidth((last) => Math.round(nativeEvent.layout.width) || last)
       }
     >
-      <View style={styles.canvas}>
+      <View aria-hidden style={styles.canvas}>
         {width > 0 && (
           <Canvas key={`${width}x${height}`} option={option} width={width} height={height} />
         )}
