@@ -36,6 +36,9 @@ const BOOKS = [
 /** How spreadsheets and databases write a missing value. */
 const BLANK = /^(?:[-–—?]|#?n\/?a|nan|null|none|\\N|)$/i;
 
+/** Folded headings which show that a file holds results, and not only fixtures. */
+const RESULT_HEADING = /^(?:(?:home|away)?(?:goals|score)|ftr|res|result)$/;
+
 /** A column's place in the row, or -1 if the file lacks it. */
 type Column = number;
 type Sides = [home: Column, away: Column];
@@ -70,6 +73,13 @@ export function findColumns(header: string[]): Columns | undefined {
   const leagueHeadings = find('Country') >= 0 ? ['League', 'Div'] : ['Div'];
   const missing = [...essentials, leagueHeadings].find((names) => find(...names) < 0);
   if (missing) throw new BadInput(`the header has no ${missing[0]} column.`);
+
+  const resultHeading = header.find((heading) => RESULT_HEADING.test(folded(heading)));
+  if (resultHeading && find('FTHG', 'HG') < 0) {
+    throw new BadInput(
+      `the header has ${quoted(resultHeading.trim())}, but no FTHG and FTAG columns for the goals.`,
+    );
+  }
 
   return {
     header,

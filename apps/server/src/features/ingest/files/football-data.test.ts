@@ -175,6 +175,15 @@ describe('a bad file', () => {
     expect(() => read('Div,Date,AwayTeam', 'E0,25/05/2025,Brig')).toThrow('no HomeTeam column');
   });
 
+  test.each(['Home Goals,Away Goals', 'Score,Venue', 'FTR,Referee'])(
+    'with results only under %s is refused, not read as fixtures',
+    (headings) => {
+      expect(() => read(`Div,Date,Time,HomeTeam,AwayTeam,${headings}`, ROW)).toThrow(
+        'no FTHG and FTAG columns',
+      );
+    },
+  );
+
   test('is either refused or read as sound records, wherever it is damaged', () => {
     const text = csv(HEADER, ROW, ROW);
     fc.assert(
