@@ -129,6 +129,13 @@ describe('linking by hand', () => {
     expect(await counts()).toEqual([1, 2, 1]);
   });
 
+  test('a promoted club in its first round is not reported', async () => {
+    await saveMatches(db, FILE, season());
+    await saveMatches(db, FILE, [matchRecord('2026-08-15 Ayr v Glen', { season: 2026 })]);
+
+    expect(await findUnlinked(db)).toEqual([]);
+  });
+
   test('two clubs that meet cannot be linked', async () => {
     await storeTwice();
     await expect(linkByHand(db, 'team', 'Ayr', 'Brig')).rejects.toThrow('they meet on 2026-03-14');

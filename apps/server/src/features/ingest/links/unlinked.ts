@@ -13,7 +13,8 @@ interface Unlinked {
 /**
  * What may be stored twice: a league that one source has in a country with several, and a team
  * that one source has in a league with several, or that has a namesake in another source, or that
- * files name only once, as they would a misspelt one.
+ * files name only once, as they would a misspelt one. The last rule skips a season's first round,
+ * in which a newly promoted team also has one match.
  */
 export async function findUnlinked(q: Queries): Promise<Unlinked[]> {
   const countries = (await sharedCountries(q)).map(({ country }) => country);
@@ -42,14 +43,16 @@ export async function findUnlinked(q: Queries): Promise<Unlinked[]> {
       select team.kind, t.id, t.name, team.source, l.name || ' ' || latest.season
       from "Team" t
       join latest on latest.id = t.id
-      join latest opponent on opponent.id = latest.opponent
       join "League" l on l.id = latest."leagueId" and not l.sample
       join known team on team.kind = 'team' and team.id = t.id
       join known league on league.kind = 'league' and league.id = l.id
       where team.sources = 1 and (
         league.sources > 1
         or lower(t.name) in (select name from namesakes)
-        or (team."fromFiles" and latest.matches = 1 and opponent.matches > 1)
+        or (team."fromFiles" and latest.matches = 1 and (
+          select count(*) > 1 from "Match"
+          where season = latest.season and latest.opponent in ("homeTeamId", "awayTeamId")
+        ))
       )
       order by kind, name`
       .returnsRow({ kind: text, id: text, name: text, source: text, place: text })
