@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/database.ts';
 import { inBatches } from '../ingest/store/writing.ts';
 import { heldUntil, type Publication, verdictOn } from './verdict.ts';
 
-/** The publications whose match has changed, or whose wait for a half-time score is over. */
+/** The publications whose match has changed, or whose wait for a missing score is over. */
 async function readDue(tx: Transaction, now: Date): Promise<Publication[]> {
   const due = await tx.query(
     tx.raw.sql`

@@ -129,6 +129,17 @@ describe('settling', () => {
     expect(await distinct('settled', match)).toEqual(['hit', 'miss']);
   });
 
+  test('voids every market after 48 hours without a full-time score', async () => {
+    const match = await fixture('No full-time');
+    await match.finish({ now: [2, 1], ht: [1, 0] });
+    expect(await distinct('settled', match)).toEqual(['pending']);
+
+    api.clock.set('2027-01-12T15:00Z');
+    await rateAndPublish(api);
+
+    expect(await distinct('settled', match)).toEqual(['void']);
+  });
+
   test.each(['postponed', 'cancelled'])('voids a %s match', async (status) => {
     const match = await fixture(status);
     await match.report({ status });

@@ -3,7 +3,7 @@ import { winningOutcomes } from '@fmp/model/markets/rules';
 import type { Row } from '../../db/database.ts';
 import { pair } from '../matches/match-view.ts';
 
-const HALF_TIME_WAIT_MS = 48 * 3_600_000;
+const MISSING_SCORE_TIMEOUT_MS = 48 * 3_600_000;
 
 type Prediction = Pick<Row<'PublishedPrediction'>, 'market' | 'line' | 'outcome'>;
 type Verdict = Pick<Row<'PublishedPrediction'>, 'settled' | 'winners'>;
@@ -19,22 +19,23 @@ function stands({ match, date, homeTeamId, awayTeamId, publishedAt }: Publicatio
   return sameSides && match.date === date && publishedAt < match.kickoffAt;
 }
 
-/** While a finished match may still get its half-time score: when the wait ends. */
+/** While a finished match lacks its half-time or full-time score: when the wait for it ends. */
 export function heldUntil(match: Row<'Match'>, now: Date): Date | null {
-  const deadline = new Date(match.kickoffAt.getTime() + HALF_TIME_WAIT_MS);
-  return match.status === 'ft' && match.htHome === null && now < deadline ? deadline : null;
+  const deadline = new Date(match.kickoffAt.getTime() + MISSING_SCORE_TIMEOUT_MS);
+  const isScoreMissing = match.htHome === null || match.ftHome === null;
+  return match.status === 'ft' && isScoreMissing && now < deadline ? deadline : null;
 }
 
 /** Depends on the match as it stands and on no earlier verdict, so a correction counts once. */
 export function verdictOn(prediction: Prediction, publication: Publication, now: Date): Verdict {
   if (!stands(publication)) return VOID;
   const { match } = publication;
-  const ft = pair(match.ftHome, match.ftAway);
-  if (match.status !== 'ft' || !ft) return PENDING;
+  if (match.status !== 'ft') return PENDING;
 
   const { market, line, outcome } = prediction;
-  const score = { ft, ht: pair(match.htHome, match.htAway) };
-  const winners: string[] | undefined = winningOutcomes(market as MarketId, line, score);
+  const ft = pair(match.ftHome, match.ftAway);
+  const ht = pair(match.htHome, match.htAway);
+  const winners: string[] | undefined = ft && winningOutcomes(market as MarketId, line, { ft, ht });
   if (!winners) return heldUntil(match, now) ? PENDING : VOID;
   return { settled: winners.includes(outcome) ? 'hit' : 'miss', winners };
 }
