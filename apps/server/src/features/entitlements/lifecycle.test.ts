@@ -1,10 +1,12 @@
 import { getEntitlements } from '@fmp/contract/entitlements';
+import { getRewardOffer } from '@fmp/contract/rewards';
 import { trackMatch } from '@fmp/contract/tracking';
 import { createAppStoreStandIn } from '@fmp/dev/stand-ins/app-store';
 import { backendForFile } from '@fmp/dev/testing/backend-for-file';
 import { storeMatches } from '@fmp/dev/testing/stored-matches';
 import { checkRenewals, dealingsWith, planOf, present } from '@fmp/dev/testing/subscribers';
 import { describe, expect, test } from 'vitest';
+import { syncPurchase } from './sync.ts';
 
 const api = await backendForFile();
 const apple = createAppStoreStandIn(api.services);
@@ -170,4 +172,18 @@ describe.each([
     const kept = await api.db.orm.public.TrackedMatch.where({ userId: user.id }).all();
     expect(new Set(kept.map(({ matchId }) => matchId))).toEqual(new Set(matchIds.slice(2)));
   });
+});
+
+test('an upgrade from another account ends the replaced plan immediately', async () => {
+  const [firstUser, secondUser] = [await api.signIn(), await api.signIn()];
+  const replaces = await dealingsWith(api.play, api).buy(firstUser, { tier: 'premium' });
+  expect(await planOf(firstUser)).toBe('premium');
+  const purchaseId = await api.play.sell({ tier: 'vip', userId: secondUser.id });
+  const upgrade = { ...(await api.play.adapter.read(purchaseId)), replaces };
+  const stores = { google: { ...api.play.adapter, read: async () => upgrade } };
+
+  await syncPurchase({ ...api.services, stores }, { store: 'google', purchaseId });
+
+  // Unlike the account, the offer depends on the cached plan.
+  expect((await firstUser.call(getRewardOffer)).hasVideos).toBe(true);
 });

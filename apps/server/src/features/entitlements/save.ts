@@ -48,7 +48,11 @@ export async function saveSubscription(
       expiresAt: NO_ACCESS,
       nextCheckAt: null,
     } as const;
-    await Entitlement.upsert({ create: { ...row, ...over, purchaseId: replaces }, update: over });
+    const replaced = await Entitlement.upsert({
+      create: { ...row, ...over, purchaseId: replaces },
+      update: over,
+    });
+    if (replaced.userId !== user.id) await announce(tx, 'user', [replaced.userId]);
   }
   return terms.state;
 }
