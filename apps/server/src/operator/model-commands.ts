@@ -1,6 +1,7 @@
 import { CalendarDate } from '@fmp/contract/primitives';
 import { Command, InvalidArgumentError } from 'commander';
 import * as v from 'valibot';
+import { createIntegerParser } from './integer-parser.ts';
 import { withReadOptions } from './read-options.ts';
 
 const MAX_ROUNDS = 50;
@@ -9,12 +10,6 @@ function calendarDate(text: string): string {
   const { issues } = v.safeParse(CalendarDate, text);
   if (issues) throw new InvalidArgumentError(`${issues[0].message}.`);
   return text;
-}
-
-function roundCount(text: string): number {
-  const count = Number(text);
-  if (Number.isInteger(count) && count >= 1 && count <= MAX_ROUNDS) return count;
-  throw new InvalidArgumentError(`Give a whole number from 1 to ${MAX_ROUNDS}.`);
 }
 
 function readingMatches(name: string): Command {
@@ -46,7 +41,7 @@ export function modelCommands(): Command[] {
         "Fit the model's constants on matches before a date, starting from those in use, and print both. With --timelines, fit the xG and in-play constants instead. It needs no database.",
       )
       .requiredOption('--before <YYYY-MM-DD>', 'the first date to leave out', calendarDate)
-      .option('--rounds <count>', 'steps of the search', roundCount, 5)
+      .option('--rounds <count>', 'steps of the search', createIntegerParser(1, MAX_ROUNDS), 5)
       .action(async (paths, options) =>
         (await import('../features/backtest/run-fit.ts')).runFit(paths, options),
       ),

@@ -1,15 +1,9 @@
-import { Argument, Command, InvalidArgumentError } from 'commander';
+import { Argument, Command } from 'commander';
+import { createIntegerParser } from './integer-parser.ts';
 
 const load = () => import('./run-offers.ts');
 
 const WEEK_MINUTES = 7 * 24 * 60;
-
-function wholeNumber(min: number, max: number): (text: string) => number {
-  return (text) => {
-    if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
-    throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
-  };
-}
 
 function happyHourCommand(): Command {
   const command = new Command('happy-hour').description('manage the times when videos pay more');
@@ -21,13 +15,13 @@ function happyHourCommand(): Command {
     .command('add')
     .description('add a window; where two overlap, the better paying one counts')
     .argument('<start>', '"now", or a time with its offset, such as 2027-03-14T19:00+03:00')
-    .option('--minutes <n>', 'how long it lasts', wholeNumber(1, WEEK_MINUTES), 60)
-    .option('--credits <n>', 'what each video pays', wholeNumber(2, 100), 2)
+    .option('--minutes <n>', 'how long it lasts', createIntegerParser(1, WEEK_MINUTES), 60)
+    .option('--credits <n>', 'what each video pays', createIntegerParser(2, 100), 2)
     .action(async (start, options) => (await load()).runAddHappyHour(start, options));
   command
     .command('remove')
     .description('remove a window; credits already earned are kept')
-    .argument('<id>', 'as "list" shows it', wholeNumber(1, 2 ** 31 - 1))
+    .argument('<id>', 'as "list" shows it', createIntegerParser(1, 2 ** 31 - 1))
     .action(async (id) => (await load()).runRemoveHappyHour(id));
   return command;
 }
