@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { ensureString } from 'ensure-string';
 import { BadInput, refusalOf } from '../bad-input.ts';
-import { decodeText } from './decode-text.ts';
 import { readFootballData } from './football-data.ts';
 import type { MatchFile, ReadOptions } from './match-file.ts';
 
@@ -45,7 +45,7 @@ function readBytes(path: string): Buffer {
 
 /** Reads one file whole, or throws `BadInput`. */
 export async function readMatchFile(path: string, options: ReadOptions = {}): Promise<MatchFile> {
-  const text = decodeText(readBytes(path), options.encoding);
+  const text = ensureString(readBytes(path), { encoding: options.encoding });
   const start = text.trimStart().slice(0, 4);
   if (start === '') throw new BadInput('it is empty.');
   if (start.startsWith('<')) {
