@@ -20,6 +20,8 @@ interface Submitter {
   problem?: Problem;
 }
 
+const mutationKey = keyOf(createAnalysis);
+
 function newKey(): string {
   return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 }
@@ -31,6 +33,7 @@ export function useSubmitAnalysis(): Submitter {
   const refreshAccount = useRefreshAccount();
 
   const { mutate, isPending, isSuccess, variables, error } = useApiMutation(createAnalysis, {
+    mutationKey,
     onSuccess(analysis) {
       client.setQueryData(keyOf(getAnalysis, { params: { id: analysis.id } }), analysis);
       // Fetched now, so that the new analysis can be found again offline.
@@ -49,6 +52,8 @@ export function useSubmitAnalysis(): Submitter {
     isPending,
     problem: error ? problemOf(error) : undefined,
     submit(inputs, onSaved) {
+      // A second tap can arrive before the render in which `isPending` disables the button.
+      if (client.isMutating({ mutationKey }) > 0) return;
       // A try whose reply was lost may have been charged, so the same inputs go with the same key.
       const { idempotencyKey: lastKey, ...last } = variables?.body ?? {};
       const isRetry = lastKey && !isSuccess && JSON.stringify(last) === JSON.stringify(inputs);
