@@ -61,7 +61,7 @@ test.each([
   [
     'fr',
     record(0, 1, 2, 0, 3),
-    'Gölbaşı compte 1 nul et 2 défaites sur ses 3 derniers matchs, pour aucun but marqué et 3 encaissés.',
+    'Gölbaşı compte 1 nul et 2 défaites sur ses 3 derniers matchs, pour zéro but marqué et 3 encaissés.',
   ],
   [
     'pt',

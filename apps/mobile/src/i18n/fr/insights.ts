@@ -107,7 +107,7 @@ export const insights: Catalogue['insights'] = {
     drawn_other: '<drawn>{{count}} nuls</drawn>',
     lost_one: '<loss>1 défaite</loss>',
     lost_other: '<loss>{{count}} défaites</loss>',
-    scored_zero: 'aucun but marqué',
+    scored_zero: 'zéro but marqué',
     scored_one: '<win>1 but marqué</win>',
     scored_other: '<win>{{count}} buts marqués</win>',
     conceded_zero: 'aucun encaissé',

@@ -76,7 +76,8 @@ export const analysis: Catalogue['analysis'] = {
     goalLine: '{{line}} gol',
     lowerLine: 'Abbassa l’handicap',
     higherLine: 'Alza l’handicap',
-    record: '{{outcome}}: su {{total}} stime passate vicine a {{near}}, {{cameTrue}} avverate.',
+    record:
+      '{{outcome}}: {{total}} stime passate davano circa {{near}}. Si sono avverate: {{cameTrue}}.',
     recordMethod:
       'Le stime passate nascono dal ricalcolo di tutte le partite in archivio, ognuna solo con ciò che si sapeva prima.',
   },

@@ -1,9 +1,9 @@
 import type { Catalogue } from '../catalogue';
 
 export const record: Catalogue['record'] = {
-  title: 'Pagella',
+  title: 'Bilancio',
   link: {
-    title: 'La pagella di ieri',
+    title: 'Il bilancio di ieri',
     tally: '{{market}}: {{tally}}',
     hint: 'Tutte le previsioni, errori compresi',
   },

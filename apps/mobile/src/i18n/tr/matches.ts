@@ -54,7 +54,7 @@ export const matches: Catalogue['matches'] = {
     live: 'Canlı',
     ht: 'Devre arası',
     ft: 'Maç sonu',
-    aet: 'Uzatmalarda',
+    aet: 'Uzatmalar sonunda',
     shootOut: 'Penaltılarla',
     postponed: 'Ertelendi',
     cancelled: 'İptal edildi',
