@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { SMALL_RADIUS, TOUCH, usePalette } from './theme';
+import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
 
 interface Props {
   icon: IconName;
@@ -15,6 +16,7 @@ interface Props {
 }
 
 export function Banner({ icon, message, isError, action }: Props): ReactElement {
+  useVoiceOverAnnouncement(message);
   const palette = usePalette();
   const tone = isError ? 'loss' : 'muted';
   const colors = {
@@ -49,5 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SMALL_RADIUS,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 8 },
+  message: { ...layout.growInWrap, flexBasis: 150, paddingVertical: 8 },
 });

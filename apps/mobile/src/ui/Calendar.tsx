@@ -157,5 +157,12 @@ export function Calendar({
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 2 },
-  day: { flex: 1, minHeight: TOUCH, paddingVertical: 3, borderRadius: SMALL_RADIUS },
+  // Yoga adds the free space to `minWidth`, so an empty cell needs the same one as a button.
+  day: {
+    flex: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingVertical: 3,
+    borderRadius: SMALL_RADIUS,
+  },
 });

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
   row: { borderTopWidth: 1, overflow: 'hidden' },
   first: { borderTopWidth: 0, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  middle: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  middle: { ...layout.growInWrap, gap: 2 },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingVertical: 10 },
 });

@@ -34,7 +34,7 @@ export function Screen({ title, subtitle, actions, footer, children }: Props): R
           {!isFirst && (
             <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
           )}
-          <View style={[styles.title, isFirst ? layout.grow : layout.fill]}>
+          <View style={[styles.title, isFirst ? layout.growInWrap : layout.fill]}>
             <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {title}
             </Text>

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useState } from 'reac
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useProvided } from './use-provided';
+import { useVoiceOverAnnouncement } from './use-voice-over-announcement';
 
 type Toast = (message: string) => void;
 
@@ -14,6 +15,7 @@ export function useToast(): Toast {
 
 export function Toasts({ children }: { children: ReactNode }): ReactElement {
   const [message, setMessage] = useState<string>();
+  useVoiceOverAnnouncement(message);
   return (
     <ToastContext value={setMessage}>
       {children}

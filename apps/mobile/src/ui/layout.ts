@@ -5,8 +5,13 @@ import { GAP, GUTTER } from './theme';
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  /** Unlike `fill`, it starts from its content's width, so a wrapping parent can move it down. */
+  /** Unlike `fill`, its content counts towards the width of a content-sized parent. */
   grow: { flexGrow: 1, flexShrink: 1 },
+  /**
+   * For a child of a wrapping row. Yoga ignores the flex basis of a sole child that has both
+   * `flexGrow` and `flexShrink`, so the row would never wrap.
+   */
+  growInWrap: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   /** Two ends of a line. The second drops below the first when large text leaves no room. */
   spread: {

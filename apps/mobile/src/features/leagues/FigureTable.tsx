@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
   },
   header: { paddingVertical: GAP },
   row: { paddingVertical: 8, borderTopWidth: 1 },
-  subject: { flexGrow: 1, flexShrink: 1, gap: 6, paddingRight: 4 },
+  subject: { ...layout.growInWrap, gap: 6, paddingRight: 4 },
   remark: { paddingHorizontal: 6 },
   cells: { flexDirection: 'row' },
 });

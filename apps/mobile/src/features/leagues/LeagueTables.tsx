@@ -113,7 +113,7 @@ export function LeagueTables({ standings, caption, clubs }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: 4 },
+  caption: { ...layout.growInWrap, flexBasis: 110, paddingVertical: 4 },
   modes: { minWidth: 164 },
   form: { flexDirection: 'row', alignSelf: 'stretch', gap: 3 },
 });

@@ -75,5 +75,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, padding: GUTTER, gap: GAP },
-  language: { alignSelf: 'flex-end' },
+  // With `alignSelf`, Yoga would grow the chip to the height of the screen.
+  language: { alignItems: 'flex-end' },
 });

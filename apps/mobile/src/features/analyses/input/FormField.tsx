@@ -3,6 +3,7 @@ import { type FieldPathByValue, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { Field } from '../../../ui/Field';
 import { Text } from '../../../ui/Text';
+import { useVoiceOverAnnouncement } from '../../../ui/use-voice-over-announcement';
 import type { FormValues } from './form';
 
 interface Props extends TextInputProps {
@@ -32,6 +33,7 @@ export function FormField({ name, label, isPrefilled, ...props }: Props): ReactE
 }
 
 export function FieldError({ children }: { children: string }): ReactElement {
+  useVoiceOverAnnouncement(children);
   return (
     <Text variant="caption" tone="loss" role="alert" aria-live="polite">
       {children}

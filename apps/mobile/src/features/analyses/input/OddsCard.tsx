@@ -2,7 +2,7 @@ import { ODDS_RANGE, type OddsProblem } from '@fmp/contract/odds';
 import { Fragment, type ReactElement } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../../i18n/format';
 import { Card } from '../../../ui/Card';
 import { layout } from '../../../ui/layout';
@@ -10,6 +10,8 @@ import { Text } from '../../../ui/Text';
 import { useMarketWords } from '../../markets/use-market-words';
 import { FieldError, FormField } from './FormField';
 import type { FormValues } from './form';
+
+const MIN_FIELD_WIDTH = 76;
 
 const SETS = [
   ['resultOdds', ['home', 'draw', 'away']],
@@ -20,6 +22,7 @@ export function OddsCard(): ReactElement {
   const { t } = useTranslation(['analysis', 'errors']);
   const format = useFormat();
   const words = useMarketWords();
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const { control, clearErrors } = useFormContext<FormValues>();
   const error = useFormState({ control, name: 'odds' }).errors.odds;
   const problem = error?.message as OddsProblem['code'] | undefined;
@@ -31,7 +34,7 @@ export function OddsCard(): ReactElement {
           <Text variant="label">{t(`input.${set}`)}</Text>
           <View style={layout.wrap}>
             {outcomes.map((outcome) => (
-              <View key={outcome} style={styles.price}>
+              <View key={outcome} style={[styles.price, { flexBasis }]}>
                 <Text aria-hidden variant="caption">
                   {words.outcome(outcome)}
                 </Text>
@@ -42,7 +45,6 @@ export function OddsCard(): ReactElement {
                   maxLength={7}
                   selectTextOnFocus
                   onChange={() => problem && clearErrors('odds')}
-                  style={styles.field}
                 />
               </View>
             ))}
@@ -62,5 +64,4 @@ export function OddsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   price: { flexGrow: 1, gap: 2 },
-  field: { width: 76, minWidth: '100%' },
 });

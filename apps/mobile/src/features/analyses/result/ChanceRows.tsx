@@ -27,7 +27,7 @@ function StackedRow({ row }: { row: ChanceRow }): ReactElement {
   return (
     <View>
       <View aria-hidden style={layout.spread}>
-        <Text style={layout.grow}>{row.label}</Text>
+        <Text style={layout.growInWrap}>{row.label}</Text>
         <Text variant="strong">{row.percent}</Text>
         {row.opposite !== undefined && <Text tone="muted">{row.opposite}</Text>}
       </View>
