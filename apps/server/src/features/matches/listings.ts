@@ -62,6 +62,10 @@ export function createListingReader({
   };
 }
 
+export function compareKickoffs(a: Listing, b: Listing): number {
+  return Date.parse(a.match.kickoffAt) - Date.parse(b.match.kickoffAt);
+}
+
 export function collectLeagues(listings: Listing[]): League[] {
   return [...new Map(listings.map(({ league }) => [league.id, league])).values()];
 }

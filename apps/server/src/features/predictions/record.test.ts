@@ -1,6 +1,7 @@
 import { getHistory, getScorecard } from '@fmp/contract/record';
 import { backendForFile } from '@fmp/dev/testing/backend-for-file';
 import { announceFixture } from '@fmp/dev/testing/played-fixtures';
+import { updateMatch } from '@fmp/dev/testing/update-match';
 import { all } from '@prisma/orm-postgres/orm-client';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -48,6 +49,15 @@ describe('the scorecard', () => {
         { ...said, settled: 'miss', winners: ['away'], match: { score: { ft: [0, 1] } } },
       ],
     });
+  });
+
+  test('shows a goal before the predictions job has run again', async () => {
+    await play({ home: 'In play' });
+    const [{ match }] = (await scorecard()).entries;
+
+    await updateMatch(api.services, match.id, { status: 'live', nowHome: 1, nowAway: 0 });
+
+    expect((await scorecard()).entries[0].match.score.now).toEqual([1, 0]);
   });
 
   test('gives away nothing about a match that may yet be played', async () => {

@@ -12,7 +12,7 @@ import { knownZone } from '../account/preferences.ts';
 import { createStaleSince } from '../matches/freshness.ts';
 import { createMatchRanker } from './filter.ts';
 import { readHistory } from './history.ts';
-import { readScorecard } from './scorecard.ts';
+import { createScorecardReader } from './scorecard.ts';
 
 /** Per endpoint. A reply that lists 1,200 matches takes about 400 KB. */
 const MAX_CACHED_REPLIES = 64;
@@ -24,6 +24,7 @@ function zoneOf(query: { timeZone?: string }, caller: Caller): string {
 export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'clock'>): Route[] {
   const { db, changes, clock } = services;
   const readStaleSince = createStaleSince(services);
+  const readScorecard = createScorecardReader(services);
   const rankMatches = createMatchRanker(services);
 
   /** Everybody who asks the same question shares one reply, until a topic changes. */
@@ -35,7 +36,7 @@ export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'cl
     return (question: unknown[], read: () => Promise<Value>) =>
       replies(JSON.stringify(question), async () => new PreparedReply(await read()));
   }
-  const scorecards = sharedReplies<Scorecard>('predictions');
+  const scorecards = sharedReplies<Scorecard>('predictions', 'match');
   const histories = sharedReplies<History>('predictions');
   const rankings = sharedReplies<Ranking>('match', 'ratings');
 
@@ -43,7 +44,7 @@ export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'cl
     route(getScorecard, ({ query, caller }) => {
       const { market, line, date } = query;
       const day = dayBounds(date, zoneOf(query, caller));
-      return scorecards([market, line, day], () => readScorecard(db, query, day));
+      return scorecards([market, line, day], () => readScorecard(query, day));
     }),
 
     route(getHistory, ({ query, caller }) => {

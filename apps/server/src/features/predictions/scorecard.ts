@@ -1,9 +1,13 @@
 import type { MarketId } from '@fmp/contract/markets';
 import type { Match } from '@fmp/contract/matches';
 import type { Scorecard, ScorecardEntry } from '@fmp/contract/record';
+import { createCache } from '../../db/cache.ts';
 import type { Queries, Row } from '../../db/database.ts';
+import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
-import { readListings } from '../matches/listings.ts';
+import { compareKickoffs, createListingReader } from '../matches/listings.ts';
+
+const MAX_CACHED_SCORECARDS = 32;
 
 export interface RecordedLine {
   market: MarketId;
@@ -12,6 +16,11 @@ export interface RecordedLine {
 }
 
 type Prediction = Row<'PublishedPrediction'> & { sample: boolean };
+
+interface ShownPredictions {
+  sample: boolean;
+  byMatchId: Map<string, Prediction>;
+}
 
 const isDecided = ({ settled }: Prediction) => settled === 'hit' || settled === 'miss';
 
@@ -39,21 +48,33 @@ function entryOf(match: Match, prediction: Prediction): ScorecardEntry {
 }
 
 /** Real matches when the day has any that were settled, and otherwise the samples. */
-export async function readScorecard(
-  q: Queries,
-  line: RecordedLine,
-  day: DayBounds,
-): Promise<Scorecard> {
-  const predictions = await readPredictions(q, line, day);
+function selectShownPredictions(predictions: Prediction[]): ShownPredictions {
   const decisive = predictions.some(isDecided) ? predictions.filter(isDecided) : predictions;
   const sample = decisive.length > 0 && decisive.every((prediction) => prediction.sample);
-  const shown = new Map(
+  const byMatchId = new Map(
     predictions.filter((one) => one.sample === sample).map((one) => [one.matchId, one]),
   );
+  return { sample, byMatchId };
+}
 
-  const listings = await readListings(q, [...shown.keys()]);
-  return {
-    sample,
-    entries: [...listings].map(([id, { match }]) => entryOf(match, shown.get(id) as Prediction)),
+/** Caches the predictions apart from their matches, so a live update reloads only the latter. */
+export function createScorecardReader(
+  services: Pick<Services, 'db' | 'changes'>,
+): (line: RecordedLine, day: DayBounds) => Promise<Scorecard> {
+  const readListings = createListingReader(services);
+  const cache = createCache<ShownPredictions>(services.changes, {
+    max: MAX_CACHED_SCORECARDS,
+    clearedBy: ['predictions'],
+  });
+
+  return async ({ market, line }, day) => {
+    const { sample, byMatchId } = await cache(JSON.stringify([market, line, day]), async () =>
+      selectShownPredictions(await readPredictions(services.db, { market, line }, day)),
+    );
+    const listings = await readListings([...byMatchId.keys()].sort());
+    const entries = listings
+      .sort(compareKickoffs)
+      .map(({ match }) => entryOf(match, byMatchId.get(match.id) as Prediction));
+    return { sample, entries };
   };
 }

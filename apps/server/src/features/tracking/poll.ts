@@ -5,7 +5,7 @@ import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Caller } from '../../http/route.ts';
 import type { UserServices } from '../account/locked-user.ts';
 import { createStaleSince } from '../matches/freshness.ts';
-import { createListingReader, toMatchList } from '../matches/listings.ts';
+import { compareKickoffs, createListingReader, toMatchList } from '../matches/listings.ts';
 import { readTrackedIdsByUser } from './tracked.ts';
 
 /**
@@ -28,7 +28,7 @@ export function createTrackedPoll(
     const matchIds = (await getTrackedIds(userId)) ?? [];
     // A plan can expire without a change notification, so its limit is also applied on read.
     const listings = await readListings(matchIds.slice(0, PLANS[plan].trackedMatches));
-    listings.sort((a, b) => Date.parse(a.match.kickoffAt) - Date.parse(b.match.kickoffAt));
+    listings.sort(compareKickoffs);
     return new PreparedReply(toMatchList(listings, await readStaleSince()));
   };
 }
