@@ -131,6 +131,7 @@ export const createAnalysis = endpoint({
     'vip_required',
     'not_found',
     'match_cancelled',
+    'match_not_rated',
     'key_reused',
     'inputs_outdated',
     'odds_required',

@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   videos_not_offered: 403,
   not_found: 404,
   match_cancelled: 409,
+  match_not_rated: 409,
   key_reused: 409,
   inputs_outdated: 409,
   deletion_pending: 409,

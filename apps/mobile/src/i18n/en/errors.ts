@@ -21,6 +21,8 @@ export const errors = {
   videos_not_offered: 'Your plan has no ads.',
   match_cancelled: 'This match was cancelled, so it cannot be analysed. Nothing was spent.',
   key_reused: 'That analysis was already saved with other values. Look in your analyses.',
+  match_not_rated:
+    'This match’s estimate is still being prepared. Try again in a minute. Nothing was spent.',
   inputs_outdated:
     'Newer results have come in, so the matches below were filled in again. Nothing was spent.',
   odds_required: 'Enter the odds for home, draw and away.',

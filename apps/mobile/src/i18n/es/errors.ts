@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   videos_not_offered: 'Tu plan no tiene anuncios.',
   match_cancelled: 'Este partido se ha cancelado y no se puede analizar. No has gastado nada.',
   key_reused: 'Ese análisis ya se guardó con otros datos. Búscalo en tus análisis.',
+  match_not_rated:
+    'La estimación de este partido aún se está preparando. Inténtalo en un minuto. No has gastado nada.',
   inputs_outdated:
     'Han llegado resultados nuevos y se han vuelto a rellenar los partidos. No has gastado nada.',
   odds_required: 'Introduce las cuotas de local, empate y visitante.',

@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   videos_not_offered: 'Votre offre est sans publicité.',
   match_cancelled: 'Ce match est annulé et ne peut pas être analysé. Rien n’a été décompté.',
   key_reused: 'Cette analyse est déjà enregistrée avec d’autres données. Voyez vos analyses.',
+  match_not_rated:
+    'L’estimation de ce match est encore en préparation. Réessayez dans une minute. Rien n’a été décompté.',
   inputs_outdated:
     'De nouveaux résultats sont arrivés : les matchs ont été remplis à nouveau. Rien n’a été décompté.',
   odds_required: 'Saisissez les cotes domicile, nul et extérieur.',

@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   videos_not_offered: 'Il tuo piano è senza pubblicità.',
   match_cancelled: 'La partita è stata annullata e non si può analizzare. Non hai speso nulla.',
   key_reused: 'L’analisi è già stata salvata con altri dati. Cercala tra le tue analisi.',
+  match_not_rated:
+    'La stima di questa partita è ancora in preparazione. Riprova tra un minuto. Non hai speso nulla.',
   inputs_outdated:
     'Sono arrivati nuovi risultati e le partite sono state ricompilate. Non hai speso nulla.',
   odds_required: 'Inserisci le quote di casa, pareggio e trasferta.',

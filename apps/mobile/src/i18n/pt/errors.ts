@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   videos_not_offered: 'Seu plano não tem anúncios.',
   match_cancelled: 'Este jogo foi cancelado e não pode ser analisado. Nada foi gasto.',
   key_reused: 'Essa análise já foi salva com outros dados. Veja em suas análises.',
+  match_not_rated:
+    'A estimativa deste jogo ainda está sendo preparada. Tente de novo em um minuto. Nada foi gasto.',
   inputs_outdated:
     'Chegaram novos resultados e os jogos foram preenchidos de novo. Nada foi gasto.',
   odds_required: 'Informe as odds de mandante, empate e visitante.',

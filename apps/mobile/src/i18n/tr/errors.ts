@@ -23,6 +23,8 @@ export const errors: Catalogue['errors'] = {
   videos_not_offered: 'Planında reklam yok.',
   match_cancelled: 'Bu maç iptal edildiği için analiz edilemez. Hakkından düşülmedi.',
   key_reused: 'Bu analiz başka değerlerle zaten kaydedildi. Analizlerine bak.',
+  match_not_rated:
+    'Bu maçın tahmini henüz hazırlanıyor. Bir dakika sonra tekrar dene. Hakkından düşülmedi.',
   inputs_outdated: 'Yeni sonuçlar geldiği için maçlar yeniden dolduruldu. Hakkından düşülmedi.',
   odds_required: 'Ev sahibi, beraberlik ve deplasman oranlarını gir.',
   odds_incomplete: 'Bu oranların bir kısmı eksik. Hepsini doldur.',

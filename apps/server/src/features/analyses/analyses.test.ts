@@ -247,3 +247,14 @@ describe('reopening', () => {
     expect(second).toMatchObject({ next: null, analyses: { length: 5 } });
   });
 });
+
+test('a match without stored ratings is refused with match_not_rated', async () => {
+  const user = await api.signIn();
+  const [unratedMatchId] = await storeMatches(api.services, [
+    { ...sides, kickoffAt: '2027-03-09T18:00Z' },
+  ]);
+
+  await expect(analyse(user, { matchId: unratedMatchId })).rejects.toMatchObject({
+    code: 'match_not_rated',
+  });
+});

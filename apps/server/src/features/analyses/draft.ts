@@ -74,8 +74,7 @@ export function draftListed(
     sample,
     forecasts: run(request, {
       stat() {
-        if (!preMatch)
-          throw new ApiError('unavailable', { detail: 'The worker has yet to rate this match' });
+        if (!preMatch) throw new ApiError('match_not_rated');
         if (edited.length === 0) return getUneditedForecast(preMatch);
         return statisticalForecast(preMatch, {
           home: { stored: inputs.rows.home, typed: rows.home },
