@@ -1,10 +1,8 @@
 import { connect, REQUEST_TIMEOUT_MS } from '@fmp/server/db/connection';
 import { type ServerOptions, startServer } from '@fmp/server/server';
 import type { Services } from '@fmp/server/services';
+import { LOOPBACK } from './loopback.ts';
 import { createOutsideWorld, type OutsideWorld } from './stand-ins/outside-world.ts';
-
-/** Stand-ins let anybody in, so nothing of development listens beyond this machine. */
-export const LOOPBACK = '127.0.0.1';
 
 export interface Backend extends OutsideWorld {
   url: string;

@@ -1,7 +1,8 @@
 import react from '@vitejs/plugin-react';
 import express from 'express';
 import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
-import { type Backend, LOOPBACK } from './backend.ts';
+import type { Backend } from './backend.ts';
+import { LOOPBACK } from './loopback.ts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 

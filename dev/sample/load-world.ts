@@ -1,8 +1,10 @@
 import type { FeedContext } from '@fmp/server/features/feed/context';
 import { followedLeagues } from '@fmp/server/features/feed/followed';
 import { followLeagues } from '@fmp/server/features/feed/leagues';
+import { storeFacts } from '@fmp/server/features/feed/match-facts';
 import { readMatches } from '@fmp/server/features/feed/readings';
 import { DAY, HOUR, MINUTE, startOf } from '@fmp/server/features/feed/timing';
+import { idsOfKeys } from '@fmp/server/features/ingest/store/keys';
 import { updatePredictions } from '@fmp/server/features/predictions/update-predictions';
 import { updateRatings } from '@fmp/server/features/ratings/update-ratings';
 import { allJobs } from '@fmp/server/jobs';
@@ -53,22 +55,29 @@ async function replayHistory(context: FeedContext, now: number, readAt?: number)
 
 /** The matches run side by side, each from its own kick-off, which takes the fewest writes. */
 async function replayRecentPlay(context: FeedContext, now: number, readAt = 0): Promise<void> {
+  const { db, feed } = context;
   const matches = matchesBetween(now - RECENT, now);
+  const keys = matches.map(({ key }) => key);
+  const idsByKey = await idsOfKeys(db, feed.source, 'match', keys);
   for (let elapsed = MINUTE; elapsed < MATCH_LENGTH; elapsed += READING_INTERVAL) {
-    const missed = matches.filter(
-      ({ kickoff }) => kickoff + elapsed > readAt && kickoff + elapsed <= now,
-    );
-    await readMatches(context, async () =>
-      missed.map((match) => reportOf(match, match.kickoff + elapsed)),
-    );
+    const missedReadings = matches.flatMap((match) => {
+      const id = idsByKey.get(match.key);
+      const time = match.kickoff + elapsed;
+      if (!id || time <= readAt || time > now) return [];
+      return [{ id, reading: reportOf(match, time), swapped: false }];
+    });
+    await storeFacts(db, new Date(now), missedReadings);
   }
 }
 
 /**
  * Brings the sample leagues up to the present, as if the worker had been running all along.
- * It needs a connection with the batch timeout.
+ * It needs a connection with the batch timeout. Jobs in `skippedJobNames` are not run.
  */
-export async function loadSampleWorld(services: Services): Promise<void> {
+export async function loadSampleWorld(
+  services: Services,
+  skippedJobNames: string[] = [],
+): Promise<void> {
   const feed = sampleFeed(services.clock);
   const context = { ...services, feed };
   const now = services.clock.now().getTime();
@@ -81,5 +90,7 @@ export async function loadSampleWorld(services: Services): Promise<void> {
   );
   await replayHistory(context, now, readAt);
   await replayRecentPlay(context, now, readAt);
-  for (const job of allJobs(services, feed)) await job.run();
+  for (const job of allJobs(services, feed)) {
+    if (!skippedJobNames.includes(job.name)) await job.run();
+  }
 }

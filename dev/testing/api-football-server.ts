@@ -1,7 +1,7 @@
 import { listen } from '@fmp/server/http/listen';
 import type { Clock } from '@fmp/server/ports/clock';
 import express, { type Express } from 'express';
-import { LOOPBACK } from '../backend.ts';
+import { LOOPBACK } from '../loopback.ts';
 
 const KEY = 'local-key';
 const IN_PLAY = ['1H', 'HT', '2H', 'ET', 'BT', 'P', 'LIVE', 'INT', 'SUSP'];

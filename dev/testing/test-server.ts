@@ -1,6 +1,6 @@
 import { type Server, type ServerOptions, startServer } from '@fmp/server/server';
 import { onTestFinished } from 'vitest';
-import { LOOPBACK } from '../backend.ts';
+import { LOOPBACK } from '../loopback.ts';
 import type { TestBackend } from './test-backend.ts';
 
 /** Starts another API server on `services`, and stops it when the current test finishes. */

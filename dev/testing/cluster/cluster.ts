@@ -3,7 +3,7 @@ import { BATCH_TIMEOUT_MS, connect } from '@fmp/server/db/connection';
 import type { UserServices } from '@fmp/server/features/account/locked-user';
 import { systemClock } from '@fmp/server/ports/clock';
 import { pino } from 'pino';
-import { LOOPBACK } from '../../backend.ts';
+import { LOOPBACK } from '../../loopback.ts';
 import { throwawayDatabase } from '../throwaway-database.ts';
 import { type DatabaseProxy, startDatabaseProxy } from './database-proxy.ts';
 import { type ExternalServices, startExternalServices } from './external-services.ts';

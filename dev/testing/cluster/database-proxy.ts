@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import pg from 'pg';
-import { LOOPBACK } from '../../backend.ts';
+import { LOOPBACK } from '../../loopback.ts';
 
 /** A TCP proxy in front of PostgreSQL that injects network faults. */
 export interface DatabaseProxy {

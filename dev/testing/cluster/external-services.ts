@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { listen } from '@fmp/server/http/listen';
 import type { Services } from '@fmp/server/services';
 import express, { type RequestHandler, Router } from 'express';
-import { LOOPBACK } from '../../backend.ts';
+import { LOOPBACK } from '../../loopback.ts';
 import { AD_UNIT_ID, type AdMobStandIn, createAdMobStandIn } from '../../stand-ins/admob.ts';
 import { type AppStoreStandIn, createAppStoreStandIn } from '../../stand-ins/app-store.ts';
 import { CLIENT_ID, createGoogleStandIn, type GoogleStandIn } from '../../stand-ins/google.ts';

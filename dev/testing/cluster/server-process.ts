@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
-import { LOOPBACK } from '../../backend.ts';
+import { LOOPBACK } from '../../loopback.ts';
 
 const PRELOAD_URL = new URL('preload.ts', import.meta.url).href;
 const ENTRY_POINTS = {
