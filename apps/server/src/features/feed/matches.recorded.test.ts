@@ -5,7 +5,7 @@ import { feedForTest } from '@fmp/dev/testing/feed-for-test';
 import { hasSharedData, sharedData } from '@fmp/dev/testing/shared-data';
 import { describe, expect, test } from 'vitest';
 import { importFiles } from '../ingest/import-files.ts';
-import { viewMatches } from '../matches/match-view.ts';
+import { readListings } from '../matches/listings.ts';
 import { readMatches } from './readings.ts';
 
 const STATUSES = {
@@ -41,11 +41,10 @@ async function replay() {
       return readMatches(t, () => t.feed.fixtures({ league: '39', season: 2026 }));
     },
     async expectStored(rows) {
-      const matches = new Map(
-        (await viewMatches(t.db.orm.public.Match)).map((match) => [match.id, match]),
-      );
-      const stored = rows.map((row) => {
-        const { id, home, away, kickoffAt, status, score } = matches.get(`m_${row.fixture.id}`);
+      const matchIds = rows.map((row) => `m_${row.fixture.id}`);
+      const listings = await readListings(t.db, matchIds);
+      const stored = matchIds.map((matchId) => {
+        const { id, home, away, kickoffAt, status, score } = listings.get(matchId).match;
         return [id, home.id, away.id, Date.parse(kickoffAt), status, score.now];
       });
       expect(stored).toEqual(rows.map(stateOf));
