@@ -66,7 +66,10 @@ async function* visitMatchList(app, t) {
   yield* visitDialog(app, t('calendar.title'), 'Calendar');
   const trackLabel = new RegExp(`^${t('tracking:track.long', { home: '.+', away: '.+' })}$`);
   yield* visitDialog(app, trackLabel, 'Tracking limit');
-  yield* visitScreen(app, t, t('analysis:typed.title'), 'Manual input');
+  // This footer moves while the list measures the rows above it, so a pointer click can miss.
+  await app.page.getByRole('button', { name: t('analysis:typed.title') }).dispatchEvent('click');
+  yield 'Manual input';
+  await app.tap(t('back'));
   yield* visitScreen(app, t, t('matches:filter'), 'Locked Filter');
   await click(app, 'button', t('record:link.title'));
   yield* visitDialog(app, t('record:market'), 'Market picker');
