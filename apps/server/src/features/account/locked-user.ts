@@ -18,6 +18,10 @@ export function withUserLock<Result>(
   work: (locked: LockedUser) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
+    // `spendAndSave` takes the same locks in the same order.
+    await tx.execute(
+      tx.raw.sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`.affectedCount().build(),
+    );
     const user = await tx.orm.public.User.where({ id }).forNoKeyUpdate().first();
     if (!user) throw new ApiError('unauthorized');
     return work({ tx, user, now: clock.now() });

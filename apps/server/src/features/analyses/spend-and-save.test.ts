@@ -70,3 +70,18 @@ test("a new usage day takes the stored time zone, not the caller's cached one", 
     { timeZone: 'Asia/Tokyo', analysesUsed: 1 },
   ]);
 });
+
+test('concurrent spends do not deadlock while a foreign key check locks the user', async () => {
+  const submitCount = 40;
+  const user = await api.signIn({ credits: submitCount, timeZone: 'UTC' });
+
+  await api.db.transaction(async (tx) => {
+    const ticket = { id: randomUUID(), userId: user.id, issuedAt: api.clock.now() };
+    await tx.orm.public.RewardTicket.create(ticket);
+    await Promise.all(
+      Array.from({ length: submitCount }, () => submitAnalysis(user, { plan: 'free' })),
+    );
+  });
+
+  expect(await readState(user)).toMatchObject({ credits: 0, analysisCount: submitCount });
+});

@@ -20,14 +20,20 @@ const PARAMS = {
 /**
  * One statement is atomic and takes one round trip, where a transaction takes at least six.
  *
- * `locked_user` takes the same lock as `withUserLock`. `payer` is evaluated after that wait. It is
- * empty if the request has timed out, or if the usage day was derived from an outdated time zone.
+ * It takes the same two locks as `withUserLock`. Waiters must queue on the advisory lock: one that
+ * waited on the row would hold a tuple lock that `spent_credit` can need, and deadlock with it.
+ *
+ * `payer` is evaluated after the wait. It is empty if the request has timed out, or if the usage day
+ * was derived from an outdated time zone.
  */
 const runSpendAndSave = definePreparedQuery((q) =>
   q.prepare(PARAMS, (params) =>
     q.raw.sql`
-      with locked_user as materialized (
-        select id, "timeZone" from "User" where id = ${params.userId} for no key update
+      with advisory_lock as materialized (
+        select pg_advisory_xact_lock(hashtextextended(${params.userId}::text, 0))
+      ), locked_user as materialized (
+        select id, "timeZone" from "User", advisory_lock
+        where id = ${params.userId} for no key update of "User"
       ), payer as materialized (
         select id from locked_user
         where clock_timestamp() < ${params.expiresAt} and "timeZone" = ${params.timeZone}
