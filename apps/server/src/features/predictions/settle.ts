@@ -1,24 +1,39 @@
 import type { Transaction } from '../../db/database.ts';
-import { inBatches } from '../ingest/store/writing.ts';
+import { loadMatches } from '../ingest/store/match-rows.ts';
 import { heldUntil, type Publication, verdictOn } from './verdict.ts';
 
 /** The publications whose match has changed, or whose wait for a missing score is over. */
 async function readDue(tx: Transaction, now: Date): Promise<Publication[]> {
-  const due = await tx.query(
+  const rows = await tx.query(
     tx.raw.sql`
-      select distinct m.id from "Publication" p join "Match" m on m.id = p."matchId"
+      select p."matchId", p.date, p."homeTeamId", p."awayTeamId", p."kickoffAt", p."publishedAt", (
+        select coalesce(json_agg(json_build_object('market', market, 'line', line, 'outcome', outcome)), '[]')
+        from "PublishedPrediction" where ("matchId", date) = (p."matchId", p.date)
+      ) as predictions
+      from "Publication" p join "Match" m on m.id = p."matchId"
       where m.revision <> p."matchRevision" or p."heldUntil" <= ${now.toISOString()}::timestamptz`
-      .returnsRow({ id: 'pg/text@1' })
+      .returnsRow({
+        matchId: 'pg/text@1',
+        date: 'pg/date-string@1',
+        homeTeamId: 'pg/text@1',
+        awayTeamId: 'pg/text@1',
+        kickoffAt: 'pg/timestamptz-date@1',
+        publishedAt: 'pg/timestamptz-date@1',
+        predictions: 'pg/json@1',
+      })
       .build(),
   );
-  return inBatches(
-    due.map(({ id }) => id),
-    (ids) =>
-      tx.orm.public.Publication.where((publication) => publication.matchId.in(ids))
-        .include('match')
-        .include('predictions', (predictions) => predictions.select('market', 'line', 'outcome'))
-        .all(),
+  const matches = await loadMatches(
+    tx,
+    rows.map(({ matchId }) => matchId),
   );
+  const matchesById = new Map(matches.map((match) => [match.id, match]));
+  return rows.flatMap((row) => {
+    const match = matchesById.get(row.matchId);
+    return match
+      ? [{ ...row, match, predictions: row.predictions as Publication['predictions'] }]
+      : [];
+  });
 }
 
 /** Settles every publication that is due, for the first time or again. Returns how many. */

@@ -7,7 +7,13 @@ const MISSING_SCORE_TIMEOUT_MS = 48 * 3_600_000;
 
 type Prediction = Pick<Row<'PublishedPrediction'>, 'market' | 'line' | 'outcome'>;
 type Verdict = Pick<Row<'PublishedPrediction'>, 'settled' | 'winners'>;
-export type Publication = Row<'Publication'> & { match: Row<'Match'>; predictions: Prediction[] };
+type PublicationColumn =
+  'matchId' | 'date' | 'homeTeamId' | 'awayTeamId' | 'kickoffAt' | 'publishedAt';
+
+export interface Publication extends Pick<Row<'Publication'>, PublicationColumn> {
+  match: Row<'Match'>;
+  predictions: Prediction[];
+}
 
 const PENDING: Verdict = { settled: 'pending', winners: [] };
 const VOID: Verdict = { settled: 'void', winners: [] };

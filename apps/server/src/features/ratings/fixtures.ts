@@ -1,6 +1,7 @@
 import type { Odds } from '@fmp/contract/odds';
 import type { Fixture, MatchResult } from '@fmp/model/ratings/fixture';
 import type { Queries, Row } from '../../db/database.ts';
+import { selectMatches } from '../../db/select-matches.ts';
 import { pair } from '../matches/match-view.ts';
 import type { Stretch } from './stretches.ts';
 
@@ -8,27 +9,7 @@ export interface StoredFixture extends Fixture {
   id: string;
 }
 
-const RESULT_COLUMNS = [
-  'status',
-  'forfeit',
-  'odds',
-  'ftHome',
-  'ftAway',
-  'htHome',
-  'htAway',
-  'xgHome',
-  'xgAway',
-  'shotsHome',
-  'shotsAway',
-  'onTargetHome',
-  'onTargetAway',
-  'redCardsHome',
-  'redCardsAway',
-] as const;
-
-function resultOf(
-  row: Pick<Row<'Match'>, (typeof RESULT_COLUMNS)[number]>,
-): MatchResult | undefined {
+function resultOf(row: Row<'Match'>): MatchResult | undefined {
   const goals = pair(row.ftHome, row.ftAway);
   if (!goals || row.status !== 'ft' || row.forfeit) return undefined;
   return {
@@ -44,19 +25,8 @@ function resultOf(
 
 /** The stored matches of some dates as the model reads them, in date order. */
 export async function readFixtures(q: Queries, { first, last }: Stretch): Promise<StoredFixture[]> {
-  const rows = await q.orm.public.Match.select(
-    'id',
-    'leagueId',
-    'homeTeamId',
-    'awayTeamId',
-    'date',
-    'neutral',
-    ...RESULT_COLUMNS,
-  )
-    .where((match) => match.date.gte(first))
-    .where((match) => match.date.lte(last))
-    .orderBy([(match) => match.date.asc(), (match) => match.id.asc()])
-    .all();
+  const isInStretch = q.raw.sql`date between ${first}::date and ${last}::date`;
+  const rows = await selectMatches(q, isInStretch.returns('pg/bool@1'));
   return rows.map((row) => ({
     id: row.id,
     league: row.leagueId,

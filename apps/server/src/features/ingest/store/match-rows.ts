@@ -3,6 +3,7 @@ import type { Odds } from '@fmp/contract/odds';
 import { and, or } from '@prisma/orm-postgres/orm-client';
 import { announce } from '../../../db/changes.ts';
 import type { Queries, Row } from '../../../db/database.ts';
+import { selectMatches } from '../../../db/select-matches.ts';
 import { pair } from '../../matches/match-view.ts';
 import type { KeyedMatch } from '../match-record.ts';
 import type { Account } from '../rules/combine.ts';
@@ -12,9 +13,11 @@ import { inBatches } from './writing.ts';
 export type MatchRow = Row<'Match'>;
 
 export function loadMatches(q: Queries, ids: Iterable<string>): Promise<MatchRow[]> {
-  return inBatches(new Set(ids), (batch) =>
-    q.orm.public.Match.where((row) => row.id.in(batch)).all(),
-  );
+  return inBatches(new Set(ids), (batch) => {
+    const isInBatch = q.raw
+      .sql`id in (select json_array_elements_text(${JSON.stringify(batch)}::json))`;
+    return selectMatches(q, isInBatch.returns('pg/bool@1'));
+  });
 }
 
 /** The stored matches that records with no known id could turn out to be. */
@@ -26,13 +29,19 @@ export async function loadCandidates(q: Queries, records: KeyedMatch[]): Promise
   const pairs = JSON.stringify(
     records.flatMap(({ home, away }) => [`${home.key} ${away.key}`, `${away.key} ${home.key}`]),
   );
-  return q.orm.public.Match.where((row) => row.leagueId.in(leagues))
+  const candidates = await q.orm.public.Match.select('id')
+    .where((row) => row.leagueId.in(leagues))
     .where((row) => or(row.season.in(seasons), and(row.date.gte(first), row.date.lte(last))))
+    // `is true` makes PostgreSQL hash the list. A join would be a nested loop until the first ANALYZE.
     .where((row, { fns }) =>
-      fns.raw`${row.homeTeamId} || ' ' || ${row.awayTeamId}
-        in (select json_array_elements_text(${pairs}::json))`.returns('pg/bool@1'),
+      fns.raw`(${row.homeTeamId} || ' ' || ${row.awayTeamId}
+        in (select json_array_elements_text(${pairs}::json))) is true`.returns('pg/bool@1'),
     )
     .all();
+  return loadMatches(
+    q,
+    candidates.map(({ id }) => id),
+  );
 }
 
 /** A stored match in the shape of a record, with stored ids for keys. */
