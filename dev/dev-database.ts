@@ -1,6 +1,7 @@
 import { BATCH_TIMEOUT_MS, connect } from '@fmp/server/db/connection';
 import { claimDatabase } from '@fmp/server/db/purpose';
-import { createDatabaseIfMissing, migrate, runSql } from './postgres.ts';
+import { migrate } from './migrate.ts';
+import { createDatabaseIfMissing, runSql } from './postgres.ts';
 
 async function claimForDevelopment(url: string): Promise<void> {
   const connection = await connect(url, BATCH_TIMEOUT_MS);

@@ -3,9 +3,9 @@ import { DatabaseUrl, port, readEnvironment } from '@fmp/server/environment';
 import { runEntry } from '@fmp/server/explained-error';
 import { listen } from '@fmp/server/http/listen';
 import * as v from 'valibot';
-import { prepareDevDatabase } from './dev-database.ts';
 import { LOOPBACK } from './loopback.ts';
 import { localDatabaseUrl } from './postgres.ts';
+import { startSampleLoader } from './sample/start-loader.ts';
 
 await runEntry(async () => {
   const settings = readEnvironment({
@@ -24,17 +24,21 @@ await runEntry(async () => {
     await probe.stop();
   }
 
-  // Migrating and importing the servers each take seconds, so they run concurrently.
-  const [, { startDevServers }] = await Promise.all([
-    prepareDevDatabase(databaseUrl),
-    import('./serve.ts'),
-  ]);
+  const loadSamples = key ? undefined : startSampleLoader();
+  // These two imports take seconds. As static imports, they would delay the loader.
+  const { prepareDevDatabase } = await import('./dev-database.ts');
+  await prepareDevDatabase(databaseUrl);
   console.log(`Database: ${Object.assign(new URL(databaseUrl), { password: '' }).href}`);
 
-  await startDevServers({
-    databaseUrl,
-    apiPort: settings.PORT,
-    appPort: settings.APP_PORT,
-    feed: { key, url: settings.API_FOOTBALL_URL },
-  });
+  const samplesLoaded = loadSamples?.(databaseUrl);
+  const serversStarted = import('./serve.ts').then(({ startDevServers }) =>
+    startDevServers({
+      databaseUrl,
+      apiPort: settings.PORT,
+      appPort: settings.APP_PORT,
+      feed: { key, url: settings.API_FOOTBALL_URL },
+      samplesLoaded,
+    }),
+  );
+  await Promise.all([samplesLoaded, serversStarted]);
 });

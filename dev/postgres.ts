@@ -1,9 +1,6 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { promisify } from 'node:util';
-import { unreachable } from '@fmp/server/db/connection';
-import { ExplainedError } from '@fmp/server/explained-error';
+import { explainConnectionError } from '@fmp/server/db/connection-error';
 import pg from 'pg';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -31,7 +28,7 @@ export async function runSql(url: string, sql: string): Promise<pg.QueryResultRo
     await client.connect();
     return (await client.query(sql)).rows;
   } catch (error) {
-    throw unreachable(error);
+    throw explainConnectionError(error);
   } finally {
     await client.end();
   }
@@ -50,17 +47,5 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
     if (!(error.cause instanceof pg.DatabaseError) || error.cause.code !== NO_SUCH_DATABASE)
       throw error;
     return createDatabase(url);
-  });
-}
-
-export async function migrate(url: string): Promise<void> {
-  await promisify(execFile)('npm', ['run', '--silent', 'migrate'], {
-    cwd: new URL('..', import.meta.url),
-    env: { ...process.env, DATABASE_URL: url },
-  }).catch((cause: unknown) => {
-    throw new ExplainedError(
-      'The migrations failed. Run "npm run migrate" on this database to see why.',
-      { cause },
-    );
   });
 }

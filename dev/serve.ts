@@ -8,11 +8,7 @@ import { pino } from 'pino';
 import { createServer, mergeConfig } from 'vite';
 import { startBackend } from './backend.ts';
 import { sampleFeed } from './sample/feed.ts';
-import { loadSampleWorld } from './sample/load-world.ts';
 import { servingConfig, webConfig } from './web-config.ts';
-
-/** Home does not need these jobs' data, so start-up leaves them to the worker's first run. */
-const DEFERRED_JOB_NAMES = ['feed-details', 'feed-match-day', 'feed-reference'];
 
 interface DevServerOptions {
   databaseUrl: string;
@@ -20,6 +16,8 @@ interface DevServerOptions {
   appPort: number;
   /** API-Football's settings. Without `key`, the sample feed is used. */
   feed: { key?: string; url?: string };
+  /** The worker starts after this resolves. */
+  samplesLoaded?: Promise<void>;
 }
 
 /** Starts the API, the worker and the browser preview, and prints their addresses. */
@@ -28,6 +26,7 @@ export async function startDevServers({
   apiPort,
   appPort,
   feed: { key, url },
+  samplesLoaded,
 }: DevServerOptions): Promise<void> {
   const log = pino({ level: 'warn' });
   const backend = await startBackend({ databaseUrl, port: apiPort, clock, log });
@@ -39,10 +38,7 @@ export async function startDevServers({
   const jobConnection = await connect(databaseUrl, BATCH_TIMEOUT_MS);
   const jobServices = { ...backend.services, ...jobConnection };
   if (key) console.log('Using the real feed. Choose leagues with "npm run operator -- feed".');
-  else {
-    console.log('Loading the sample leagues...');
-    await loadSampleWorld(jobServices, DEFERRED_JOB_NAMES);
-  }
+  await samplesLoaded;
   const jobs = allJobs(jobServices, key ? apiFootball({ key, url, log }) : sampleFeed(clock));
   const worker = await startWorker({ databaseUrl, jobs, log });
 

@@ -1,12 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import {
-  createDatabase,
-  databaseName,
-  localDatabaseUrl,
-  migrate,
-  runSql,
-  siblingUrl,
-} from '../postgres.ts';
+import { migrate } from '../migrate.ts';
+import { createDatabase, databaseName, localDatabaseUrl, runSql, siblingUrl } from '../postgres.ts';
 
 export interface ThrowawayDatabase {
   url: string;

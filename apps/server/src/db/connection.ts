@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { ExplainedError } from '../explained-error.ts';
 import { type Changes, listenForChanges } from './changes.ts';
+import { explainConnectionError } from './connection-error.ts';
 import { createDatabase, type Database } from './database.ts';
 import { Pool } from './pool.ts';
 
@@ -44,7 +45,7 @@ export async function connect(
     await pool.end();
     throw error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE
       ? new ExplainedError('The database has no tables yet. Run "npm run migrate" first.')
-      : unreachable(error);
+      : explainConnectionError(error);
   }
 
   const db = createDatabase(pool, timeoutMs);
@@ -59,12 +60,4 @@ export async function connect(
       await pool.end();
     },
   };
-}
-
-export function unreachable(cause: unknown): ExplainedError {
-  const { message, code } = cause as NodeJS.ErrnoException;
-  return new ExplainedError(
-    `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL to a database that you can use.`,
-    { cause },
-  );
 }

@@ -6,7 +6,7 @@ import { progress } from '../ingest/rules/combine.ts';
 import { idsOfKeys } from '../ingest/store/keys.ts';
 import { accountOf, loadMatches, type MatchRow } from '../ingest/store/match-rows.ts';
 import { saveMatches } from '../ingest/store/save-matches.ts';
-import { asSoleWriter } from '../ingest/store/writing.ts';
+import { asSoleWriter, type Writable } from '../ingest/store/writing.ts';
 import type { FeedContext } from './context.ts';
 import { storeFacts } from './match-facts.ts';
 import { readSyncs, seasonKey, writeSyncs } from './syncs.ts';
@@ -114,7 +114,7 @@ async function recordSyncs(
 
 /** Calls `fetchMatches` and stores the returned matches and their facts in one transaction. */
 export async function readMatches(
-  { db, clock, feed: { source } }: FeedContext,
+  { db, clock, feed: { source } }: Pick<FeedContext, 'clock' | 'feed'> & { db: Writable },
   fetchMatches: () => Promise<FeedMatch[]>,
 ): Promise<FeedMatch[]> {
   const requestedAt = clock.now();
