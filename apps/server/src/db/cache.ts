@@ -1,5 +1,5 @@
-import DataLoader from 'dataloader';
 import { LRUCache } from 'lru-cache';
+import { createBatchLoader } from './batch-loader.ts';
 import type { Changes, Topic } from './changes.ts';
 
 /** How far behind the database a cached value can ever be. */
@@ -23,8 +23,8 @@ export function createCache<Value>(
   changes: Changes,
   { max, keyedBy = [], clearedBy = [] }: CacheOptions,
 ): Cache<Value> {
-  // Holding the promise means that a change also drops a load which began before it.
-  const entries = new LRUCache<string, Promise<Value>>({ max });
+  // A pending load is an entry too, so that a change also drops a load which began before it.
+  const entries = new LRUCache<string, Promise<Value> | NonNullable<Value>>({ max });
   for (const topic of clearedBy) changes.on(topic, () => entries.clear());
   for (const topic of [keyedBy].flat()) {
     changes.on(topic, (ids) => {
@@ -35,11 +35,17 @@ export function createCache<Value>(
 
   return async (key, load) => {
     await changes.caughtUp(MAX_LAG_MS);
-    const kept = entries.get(key);
-    if (kept) return kept;
+    const cached = entries.get(key);
+    if (cached) return cached;
     const loading = load();
     entries.set(key, loading);
-    loading.catch(() => entries.delete(key));
+    loading.then(
+      (value) => {
+        // Retaining the promises would cost 5 MB for each 100,000 entries.
+        if (value && entries.peek(key) === loading) entries.set(key, value);
+      },
+      () => entries.delete(key),
+    );
     return loading;
   };
 }
@@ -55,13 +61,9 @@ export function createBatchCache<Value>(
   loadBatch: (keys: string[]) => Promise<Map<string, Value>>,
 ): (key: string) => Promise<Value | undefined> {
   const cache = createCache<Value | undefined>(changes, options);
-  const loader = new DataLoader<string, Value | undefined>(
-    async (keys) => {
-      const values = await loadBatch([...keys]);
-      return keys.map((key) => values.get(key));
-    },
-    // The default schedule dispatches before the next socket is read, so it never spans requests.
-    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
-  );
-  return (key) => cache(key, () => loader.load(key));
+  const loadValue = createBatchLoader(async (keys: readonly string[]) => {
+    const values = await loadBatch([...keys]);
+    return keys.map((key) => values.get(key));
+  });
+  return (key) => cache(key, () => loadValue(key));
 }

@@ -8,6 +8,7 @@ import { updateMatch } from '@fmp/dev/testing/update-match';
 import { expect, test } from 'vitest';
 import { announce } from '../../db/changes.ts';
 import { updateRatings } from '../ratings/update-ratings.ts';
+import { readLatestAnalysisIds } from './latest-analyses.ts';
 
 const api = await backendForFile();
 
@@ -81,4 +82,19 @@ test('the latest of several analyses is the one linked', async () => {
   const latest = await analyse(user, id);
 
   expect(await open(user, id)).toMatchObject({ analysisId: latest.id });
+});
+
+test('a batch gives each pair of user and match its own analysis, in order', async () => {
+  const matchIds = [await store(LEADING), await store(LEADING)];
+  const users = [await api.signIn(), await api.signIn()];
+  const analyses = [await analyse(users[0], matchIds[0]), await analyse(users[1], matchIds[1])];
+  const accounts = await Promise.all(users.map((user) => user.call(getAccount)));
+  const keys = accounts.flatMap(({ id }) => matchIds.map((matchId) => ({ matchId, userId: id })));
+
+  expect(await readLatestAnalysisIds(api.db, keys)).toEqual([
+    analyses[0].id,
+    null,
+    null,
+    analyses[1].id,
+  ]);
 });

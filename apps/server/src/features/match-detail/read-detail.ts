@@ -1,14 +1,15 @@
 import type { LiveChances, MatchDetail } from '@fmp/contract/match-detail';
 import { expectedGoals, type PreMatch } from '@fmp/model/ratings/pre-match';
+import { createBatchLoader } from '../../db/batch-loader.ts';
 import { createBatchCache } from '../../db/cache.ts';
 import type { Queries } from '../../db/database.ts';
-import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { found } from '../../http/api-error.ts';
 import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Services } from '../../services.ts';
 import { createStaleSince } from '../matches/freshness.ts';
 import { readPreMatches } from '../ratings/stored-ratings.ts';
 import { chancesOf } from './chances.ts';
+import { type AnalysisKey, readLatestAnalysisIds } from './latest-analyses.ts';
 import { readPublicDetails } from './public-details.ts';
 
 const MAX_CACHED_MATCHES = 2000;
@@ -21,15 +22,6 @@ interface CacheEntry {
   /** Computed on first use, because it takes one model run per minute played. */
   chances?: LiveChances | null;
 }
-
-const queryLatestAnalysis = definePreparedQuery((q) =>
-  q.prepare({ matchId: 'pg/text@1', userId: 'pg/uuid@1' }, ({ matchId, userId }) =>
-    q.orm.public.Analysis.select('id')
-      .where({ matchId, userId })
-      .orderBy((analysis) => analysis.createdAt.desc())
-      .prepared.first(),
-  ),
-);
 
 async function loadEntries(q: Queries, matchIds: string[]): Promise<Map<string, CacheEntry>> {
   const [details, preMatches] = await Promise.all([
@@ -61,15 +53,18 @@ export function createDetailReader(
     { max: MAX_CACHED_MATCHES, keyedBy: ['match', 'matchFacts'], clearedBy: ['ratings'] },
     (matchIds) => loadEntries(db, matchIds),
   );
+  const getAnalysisId = createBatchLoader((keys: readonly AnalysisKey[]) =>
+    readLatestAnalysisIds(db, keys),
+  );
 
   return async (matchId, userId) => {
-    const [entry, staleSince, analysis] = await Promise.all([
+    const [entry, staleSince, analysisId] = await Promise.all([
       getEntry(matchId).then(found),
       readStaleSince(),
-      queryLatestAnalysis(db, { matchId, userId }),
+      getAnalysisId({ matchId, userId }),
     ]);
-    if (!analysis && !staleSince) return entry.reply;
-    const unlocked = analysis && { analysisId: analysis.id, chances: getChances(entry) };
-    return new PreparedReply({ ...entry.detail, ...unlocked, staleSince });
+    if (!analysisId && !staleSince) return entry.reply;
+    const chances = analysisId ? getChances(entry) : null;
+    return new PreparedReply({ ...entry.detail, analysisId, chances, staleSince });
   };
 }
