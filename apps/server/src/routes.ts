@@ -8,6 +8,7 @@ import { infoRoutes } from './features/info/routes.ts';
 import { insightRoutes } from './features/insights/routes.ts';
 import { leagueRoutes } from './features/leagues/routes.ts';
 import { matchDetailRoutes } from './features/match-detail/routes.ts';
+import { createListingReader } from './features/matches/listings.ts';
 import { matchRoutes } from './features/matches/routes.ts';
 import { predictionRoutes } from './features/predictions/routes.ts';
 import { rewardRoutes } from './features/rewards/routes.ts';
@@ -17,9 +18,10 @@ import type { Services } from './services.ts';
 
 /** express tries routes in order, so the polled ones come first. */
 export function allRoutes(services: Services, shutdownSignal?: AbortSignal): Route[] {
+  const readListings = createListingReader(services);
   return [
-    ...matchRoutes(services),
-    ...trackingRoutes(services),
+    ...matchRoutes(services, readListings),
+    ...trackingRoutes(services, readListings),
     ...analysisRoutes(services),
     ...matchDetailRoutes(services),
     ...authRoutes(services),
@@ -29,7 +31,7 @@ export function allRoutes(services: Services, shutdownSignal?: AbortSignal): Rou
     ...infoRoutes(services),
     ...insightRoutes(services),
     ...leagueRoutes(services),
-    ...predictionRoutes(services),
+    ...predictionRoutes(services, readListings),
     ...rewardRoutes(services),
     ...healthRoutes(services, shutdownSignal),
   ];

@@ -6,7 +6,7 @@ import { definePreparedQuery, UUID_LIST } from '../../db/prepared-query.ts';
 import type { Caller } from '../../http/route.ts';
 import type { UserServices } from '../account/locked-user.ts';
 import { currentPlan, type Grant } from '../account/plan.ts';
-import type { Claims, TokenSigner } from './tokens.ts';
+import { type Claims, decodeClaims, type TokenSigner } from './tokens.ts';
 
 interface UserAccess {
   timeZone: string;
@@ -42,7 +42,8 @@ export function createCallerResolver(
   { db, changes, clock }: UserServices,
   signer: TokenSigner,
 ): (authorization?: string) => Promise<Caller | null> {
-  const claimsByDigest = new LRUCache<string, Claims>({ max: MAX_CACHED_USERS });
+  // Digests take a fraction of the memory of the tokens or their claims.
+  const verifiedDigests = new LRUCache<string, true>({ max: MAX_CACHED_USERS });
   const getUserAccess = createBatchCache(
     changes,
     { max: MAX_CACHED_USERS, keyedBy: 'user' },
@@ -50,20 +51,19 @@ export function createCallerResolver(
   );
 
   async function verifyHeader(authorization: string): Promise<Claims | null> {
-    // A digest takes a quarter of the header's memory.
-    const digest = hash('sha256', authorization, 'base64');
-    const cached = claimsByDigest.get(digest);
-    if (cached) return cached;
     const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
-    const claims = token ? await signer.verify(token, 'access') : null;
-    if (claims) claimsByDigest.set(digest, claims);
+    if (!token) return null;
+    const digest = hash('sha256', token, 'binary');
+    if (verifiedDigests.get(digest)) return decodeClaims(token);
+    const claims = await signer.verify(token, 'access');
+    if (claims) verifiedDigests.set(digest, true);
     return claims;
   }
 
   return async (authorization = '') => {
     const claims = await verifyHeader(authorization);
     const now = clock.now();
-    // Cached claims can outlive their token.
+    // A cached digest can outlive its token.
     if (!claims || claims.expiresAt <= now.getTime()) return null;
 
     const { userId, sessionId } = claims;

@@ -1,5 +1,5 @@
 import type { Tokens } from '@fmp/contract/auth';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import type { Row } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 
@@ -19,6 +19,14 @@ export interface TokenSigner {
   issue(session: Row<'Session'>): Promise<Tokens>;
   /** Null if `token` is forged, expired or issued for another `use`. */
   verify(token: string, use: Use): Promise<Claims | null>;
+}
+
+/** Checks nothing, so `verifiedToken` must have passed `TokenSigner.verify`. */
+export function decodeClaims(verifiedToken: string): Claims {
+  const { sub, sid, gen, exp } = decodeJwt<{ sub: string; sid: string; gen: number; exp: number }>(
+    verifiedToken,
+  );
+  return { userId: sub, sessionId: sid, generation: gen, expiresAt: exp * 1000 };
 }
 
 export function createTokenSigner({
@@ -50,17 +58,12 @@ export function createTokenSigner({
     },
     async verify(token, use) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string; gen: number; exp: number }>(
-          token,
-          await key,
-          { algorithms: ['HS256'], audience: use, currentDate: clock.now() },
-        );
-        return {
-          userId: payload.sub,
-          sessionId: payload.sid,
-          generation: payload.gen,
-          expiresAt: payload.exp * 1000,
-        };
+        await jwtVerify(token, await key, {
+          algorithms: ['HS256'],
+          audience: use,
+          currentDate: clock.now(),
+        });
+        return decodeClaims(token);
       } catch (error) {
         if (error instanceof errors.JOSEError) return null;
         throw error;

@@ -5,7 +5,7 @@ import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
 import { createStaleSince } from './freshness.ts';
-import { createListingReader, toMatchList } from './listings.ts';
+import { type ListingReader, toMatchList } from './listings.ts';
 
 const MINUTE_MS = 60_000;
 const LONGEST_MATCH_MS = 6 * 60 * MINUTE_MS;
@@ -47,10 +47,10 @@ export async function readMatchIds(
 /** Everybody whose day has the same bounds shares one reply until a match changes. */
 export function createDayReader(
   services: Pick<Services, 'db' | 'changes' | 'clock'>,
+  readListings: ListingReader,
 ): (day: DayBounds) => Promise<PreparedReply<MatchList>> {
   const { db, changes, clock } = services;
   const readStaleSince = createStaleSince(services);
-  const readListings = createListingReader(services);
   const replies = createCache<PreparedReply<MatchList>>(changes, { max: 64, clearedBy: ['match'] });
 
   return async (day) => {

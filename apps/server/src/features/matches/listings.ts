@@ -43,14 +43,14 @@ export async function readListings(q: Queries, ids: string[]): Promise<Map<strin
   );
 }
 
-/**
- * Returns the listings of `matchIds` in the same order, omitting unknown ids. Each match is cached
- * separately, so a live update reloads only the matches that it changed.
- */
+/** Returns the listings of `matchIds` in the same order, omitting unknown ids. */
+export type ListingReader = (matchIds: string[]) => Promise<Listing[]>;
+
+/** Each match is cached separately, so a live update reloads only the matches that it changed. */
 export function createListingReader({
   db,
   changes,
-}: Pick<Services, 'db' | 'changes'>): (matchIds: string[]) => Promise<Listing[]> {
+}: Pick<Services, 'db' | 'changes'>): ListingReader {
   const getListing = createBatchCache(
     changes,
     { max: MAX_CACHED_MATCHES, keyedBy: 'match' },

@@ -9,7 +9,7 @@ import type { Queries } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
 import { readMatchIds } from '../matches/day.ts';
-import { collectLeagues, createListingReader } from '../matches/listings.ts';
+import { collectLeagues, type ListingReader } from '../matches/listings.ts';
 import { readPreMatches } from '../ratings/stored-ratings.ts';
 
 /** The matches of two full days, which covers today in every time zone. */
@@ -44,9 +44,10 @@ function findProbability(estimates: MarketEstimate[], { market, line, outcome }:
 }
 
 /** Prices from the ratings, as an analysis does, so matches that were never published rank too. */
-export function createMatchRanker(services: Pick<Services, 'db' | 'changes'>): RankMatches {
-  const { db, changes } = services;
-  const readListings = createListingReader(services);
+export function createMatchRanker(
+  { db, changes }: Pick<Services, 'db' | 'changes'>,
+  readListings: ListingReader,
+): RankMatches {
   const getEstimates = createBatchCache(
     changes,
     { max: MAX_PRICED_MATCHES, keyedBy: 'match', clearedBy: ['ratings'] },

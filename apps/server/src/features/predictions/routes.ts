@@ -10,6 +10,7 @@ import type { Services } from '../../services.ts';
 import { dayBounds, localDate } from '../../time/local-day.ts';
 import { knownZone } from '../account/preferences.ts';
 import { createStaleSince } from '../matches/freshness.ts';
+import type { ListingReader } from '../matches/listings.ts';
 import { createMatchRanker } from './filter.ts';
 import { readHistory } from './history.ts';
 import { createScorecardReader } from './scorecard.ts';
@@ -21,11 +22,14 @@ function zoneOf(query: { timeZone?: string }, caller: Caller): string {
   return knownZone(query.timeZone ?? caller.timeZone, 'query.timeZone');
 }
 
-export function predictionRoutes(services: Pick<Services, 'db' | 'changes' | 'clock'>): Route[] {
+export function predictionRoutes(
+  services: Pick<Services, 'db' | 'changes' | 'clock'>,
+  readListings: ListingReader,
+): Route[] {
   const { db, changes, clock } = services;
   const readStaleSince = createStaleSince(services);
-  const readScorecard = createScorecardReader(services);
-  const rankMatches = createMatchRanker(services);
+  const readScorecard = createScorecardReader(services, readListings);
+  const rankMatches = createMatchRanker(services, readListings);
 
   /** Everybody who asks the same question shares one reply, until a topic changes. */
   function sharedReplies<Value>(...clearedBy: Topic[]) {

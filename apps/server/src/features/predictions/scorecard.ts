@@ -5,7 +5,7 @@ import { createCache } from '../../db/cache.ts';
 import type { Queries, Row } from '../../db/database.ts';
 import type { Services } from '../../services.ts';
 import type { DayBounds } from '../../time/local-day.ts';
-import { compareKickoffs, createListingReader } from '../matches/listings.ts';
+import { compareKickoffs, type ListingReader } from '../matches/listings.ts';
 
 const MAX_CACHED_SCORECARDS = 32;
 
@@ -60,8 +60,8 @@ function selectShownPredictions(predictions: Prediction[]): ShownPredictions {
 /** Caches the predictions apart from their matches, so a live update reloads only the latter. */
 export function createScorecardReader(
   services: Pick<Services, 'db' | 'changes'>,
+  readListings: ListingReader,
 ): (line: RecordedLine, day: DayBounds) => Promise<Scorecard> {
-  const readListings = createListingReader(services);
   const cache = createCache<ShownPredictions>(services.changes, {
     max: MAX_CACHED_SCORECARDS,
     clearedBy: ['predictions'],

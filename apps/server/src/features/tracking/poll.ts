@@ -5,7 +5,7 @@ import { PreparedReply } from '../../http/prepared-reply.ts';
 import type { Caller } from '../../http/route.ts';
 import type { UserServices } from '../account/locked-user.ts';
 import { createStaleSince } from '../matches/freshness.ts';
-import { compareKickoffs, createListingReader, toMatchList } from '../matches/listings.ts';
+import { compareKickoffs, type ListingReader, toMatchList } from '../matches/listings.ts';
 import { readTrackedIdsByUser } from './tracked.ts';
 
 /**
@@ -14,6 +14,7 @@ import { readTrackedIdsByUser } from './tracked.ts';
  */
 export function createTrackedPoll(
   services: UserServices,
+  readListings: ListingReader,
 ): (caller: Caller) => Promise<PreparedReply<MatchList>> {
   const { db, changes } = services;
   const getTrackedIds = createBatchCache(
@@ -21,7 +22,6 @@ export function createTrackedPoll(
     { max: MAX_CACHED_USERS, keyedBy: 'user' },
     (userIds) => readTrackedIdsByUser(db, userIds),
   );
-  const readListings = createListingReader(services);
   const readStaleSince = createStaleSince(services);
 
   return async ({ userId, plan }) => {
