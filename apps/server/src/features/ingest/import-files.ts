@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.ts';
 import { printable, refusalOf } from './bad-input.ts';
+import { applyCalendarSeasons } from './calendar-seasons.ts';
 import type { MatchFile, ReadOptions } from './files/match-file.ts';
 import { readMatchFile } from './files/read-files.ts';
 import { loadHistory } from './import-history.ts';
@@ -17,13 +18,14 @@ export interface ImportSummary {
 
 function saveFile(
   db: Database,
-  { source, records, leagues, teams }: MatchFile,
+  { source, records, leagues, teams, lacksSeasons }: MatchFile,
   options: SaveOptions,
 ): Promise<SavedMatch[]> {
   return db.transaction(async (tx) => {
     if (leagues) await saveLeagues(tx, source, leagues);
     if (teams) await saveTeams(tx, source, teams);
-    return saveMatches(tx, source, records, options);
+    const matches = lacksSeasons ? await applyCalendarSeasons(tx, source, records) : records;
+    return saveMatches(tx, source, matches, options);
   });
 }
 

@@ -106,6 +106,20 @@ describe('dates', () => {
     });
     expect(on('01/02/2025').notes).toEqual([expect.stringContaining('as 2025-02-01')]);
   });
+
+  const readDates = (...dates) =>
+    readFootballData(csv(HEADER, ...dates.map((date) => `E0,${date},,Ayr,Brig,,`))).records;
+
+  test("a weekend's padded month-first dates are refused without --date-order", () => {
+    expect(() => readDates('01/09/2027', '01/10/2027')).toThrow('--date-order dmy or mdy');
+  });
+
+  test("a weekend's padded day-first dates need no option", () => {
+    expect(readDates('09/01/2027', '10/01/2027')).toMatchObject([
+      { date: '2027-01-09' },
+      { date: '2027-01-10' },
+    ]);
+  });
 });
 
 describe('files as people save them', () => {

@@ -4,6 +4,7 @@ import type { LeagueRecord, MatchRecord, Source, TeamRecord } from '../match-rec
 import { type Day, readDay, readSeason, readTime, seasonOn, ukKickoff } from './calendar.ts';
 import { type Columns, cell, findColumns, readOdds, readPair } from './columns.ts';
 import { eachRow } from './csv.ts';
+import { checkDateOrder } from './date-order.ts';
 import { leagueOfDivision } from './divisions.ts';
 import { MAX_NAME_LENGTH, type MatchFile, type ReadOptions } from './match-file.ts';
 
@@ -103,20 +104,6 @@ function createRowReader(
   };
 }
 
-/** Says so if nothing in the file shows whether the day or the month comes first. */
-function dateOrderNotes(days: Map<string, Day>): string[] {
-  if ([...days.values()].some((day) => day.provesOrder)) return [];
-  const [text, day] = [...days].find(([, { ambiguous }]) => ambiguous) ?? [];
-  if (!text || !day) return [];
-  // Football-Data pads its dates. Without the zeros, a spreadsheet has rewritten them its own way.
-  if (!/^\d\d\D\d\d/.test(text)) {
-    throw new BadInput(
-      `${quoted(text)} could have the day or the month first. Pass --date-order dmy or mdy.`,
-    );
-  }
-  return [`read ${quoted(text)} as ${day.date}. If the month comes first, pass --date-order mdy.`];
-}
-
 /** Reads a CSV file in either of Football-Data's layouts. */
 export function readFootballData(text: string, { dateOrder }: ReadOptions = {}): MatchFile {
   const [, after, before] = DATE_HEADING.exec(text) ?? [];
@@ -128,19 +115,21 @@ export function readFootballData(text: string, { dateOrder }: ReadOptions = {}):
   const records: MatchRecord[] = [];
   const oddsFaults: string[] = [];
   let table: { columns: Columns; read: ReturnType<typeof createRowReader> } | undefined;
+  let lacksSeasons = true;
 
   eachRow(text, delimiter, (row) => {
     // Files joined end to end bring a header each.
     const mayBeHeader = !table || cell(row, 0) === cell(table.columns.header, 0);
     const columns = mayBeHeader ? findColumns(row) : undefined;
     if (columns) table = { columns, read: createRowReader(columns, dayOf, oddsFaults) };
+    if (columns && columns.season >= 0) lacksSeasons = false;
     const record = columns ? undefined : table?.read(row);
     if (record) records.push(record);
   });
   if (!table) throw new BadInput(NO_HEADER, 1);
 
-  const notes = dateOrder ? [] : dateOrderNotes(days);
+  const notes = dateOrder ? [] : checkDateOrder(days);
   if (oddsFaults[0])
     notes.push(`passed over odds that are no number, such as ${quoted(oddsFaults[0])}.`);
-  return { source: SOURCE, records, notes };
+  return { source: SOURCE, records, notes, lacksSeasons };
 }

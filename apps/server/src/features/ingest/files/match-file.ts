@@ -15,6 +15,8 @@ export interface ReadOptions {
 export interface MatchFile {
   source: Source;
   records: MatchRecord[];
+  /** The file names no season, so `records` assume that one starts in July. */
+  lacksSeasons?: boolean;
   /** Those that the file lists apart from its matches. */
   leagues?: (LeagueRecord & { season: number })[];
   teams?: TeamRecord[];
