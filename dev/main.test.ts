@@ -5,14 +5,15 @@ import { signInWithGoogle } from '@fmp/contract/auth';
 import { isInPlay, listMatches } from '@fmp/contract/matches';
 import { claimDatabase } from '@fmp/server/db/purpose';
 import { expect, inject, onTestFinished, test } from 'vitest';
+import { runSql } from './postgres.ts';
 import { backendForFile } from './testing/backend-for-file.ts';
 import { createClient } from './testing/client.ts';
 import { throwawayDatabase } from './testing/throwaway-database.ts';
 
 const served = await backendForFile();
 
-/** Runs the dev entry until it prints the app's address or ends. */
-async function startDev(settings) {
+/** Runs the dev entry until its output matches `readyPattern` or it exits. */
+async function startDev(settings, readyPattern = /^App: .*\n/m) {
   const child = spawn(process.execPath, ['--import', 'tsx', `${import.meta.dirname}/main.ts`], {
     env: { ...process.env, API_FOOTBALL_KEY: '', PORT: '0', APP_PORT: '0', ...settings },
   });
@@ -26,7 +27,7 @@ async function startDev(settings) {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
         output += chunk;
-        if (/^App: .*\n/m.test(output)) resolve();
+        if (readyPattern.test(output)) resolve();
       });
     }
   });
@@ -63,6 +64,16 @@ test('creates its database, has samples in play, and loses nothing on a second s
   expect(leagues.every((league) => league.sample)).toBe(true);
   expect(matches.some(isInPlay)).toBe(true);
 }, 300_000);
+
+test('stops loading the samples when it is interrupted', async () => {
+  const database = await throwawayDatabase(inject('templateUrl'));
+  onTestFinished(() => database.drop());
+  const dev = await startDev({ DATABASE_URL: database.url }, /^Loading/m);
+
+  await dev.stop();
+
+  expect(await runSql(database.url, 'select from "Match" where "kickoffAt" > now()')).toEqual([]);
+});
 
 test('refuses a database that production has served', async () => {
   await claimDatabase(served.db, 'production');

@@ -3,6 +3,7 @@ import { followLeagues } from '@fmp/server/features/feed/leagues';
 import { storeFacts } from '@fmp/server/features/feed/match-facts';
 import { HOUR, MINUTE } from '@fmp/server/features/feed/timing';
 import { idsOfKeys } from '@fmp/server/features/ingest/store/keys';
+import { feedFreshness } from '@fmp/server/features/matches/freshness';
 import { allJobs } from '@fmp/server/jobs';
 import type { Services } from '@fmp/server/services';
 import { sampleFeed } from './feed.ts';
@@ -25,8 +26,10 @@ async function lastReading({ db, feed }: FeedContext): Promise<number | undefine
 }
 
 /** The matches run side by side, each from its own kick-off, which takes the fewest writes. */
-async function replayRecentPlay(context: FeedContext, now: number, readAt = 0): Promise<void> {
+async function replayRecentPlay(context: FeedContext, now: number): Promise<void> {
   const { db, feed } = context;
+  const lastPoll = await feedFreshness.read(db);
+  const polledAt = lastPoll ? Date.parse(lastPoll.answeredAt) : 0;
   const matches = matchesBetween(now - RECENT, now);
   const keys = matches.map(({ key }) => key);
   const idsByKey = await idsOfKeys(db, feed.source, 'match', keys);
@@ -34,7 +37,7 @@ async function replayRecentPlay(context: FeedContext, now: number, readAt = 0): 
     const missedReadings = matches.flatMap((match) => {
       const id = idsByKey.get(match.key);
       const time = match.kickoff + elapsed;
-      if (!id || time <= readAt || time > now) return [];
+      if (!id || time <= polledAt || time > now) return [];
       return [{ id, reading: reportOf(match, time), swapped: false }];
     });
     await storeFacts(db, new Date(now), missedReadings);
@@ -57,7 +60,7 @@ export async function replaySampleWorld(services: Omit<FeedContext, 'feed'>): Pr
     LEAGUES.map(({ key }) => key),
   );
   await replayHistory(context, now, readAt);
-  await replayRecentPlay(context, now, readAt);
+  await replayRecentPlay(context, now);
 }
 
 /** For a database without a worker: replays the samples, then runs every job once. */

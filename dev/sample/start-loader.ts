@@ -9,7 +9,6 @@ type LoadSamples = (databaseUrl: string) => Promise<void>;
 export function startSampleLoader(): LoadSamples {
   const child = fork(new URL('loader.ts', import.meta.url));
   const exit = once(child, 'exit');
-  process.on('exit', () => child.kill());
 
   return async (databaseUrl) => {
     console.log('Loading the sample leagues...');
