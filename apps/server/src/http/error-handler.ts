@@ -5,13 +5,12 @@ import { ApiError } from './api-error.ts';
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (isOutage(error)) return new ApiError('unavailable');
   if (error instanceof URIError) return new ApiError('invalid_request', { field: 'params' });
   // express's body parser marks the errors that are the sender's fault.
   const { expose, status } = error as { expose?: boolean; status?: number };
   if (expose)
     return new ApiError(status === 413 ? 'too_large' : 'invalid_request', { field: 'body' });
-  return new ApiError('internal');
+  return new ApiError(isOutage(error) ? 'unavailable' : 'internal');
 }
 
 /** Only stacks are logged: an error's other properties can hold the request, tokens and all. */

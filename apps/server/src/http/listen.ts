@@ -47,7 +47,11 @@ export async function listen(
 ): Promise<Listening> {
   const server = createServer(TIMEOUTS, app).listen(port, host);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
+    if (error.code !== 'EADDRINUSE') {
+      throw new ExplainedError(
+        `Cannot listen (${error.message}). Check ${setting} and its host setting.`,
+      );
+    }
     throw new ExplainedError(
       `Port ${port} is taken. Stop what is using it, or set ${setting} to another.`,
     );

@@ -1,8 +1,10 @@
+import { connect } from 'node:net';
 import { getHealth, getReadiness } from '@fmp/contract/health';
 import { getMatch } from '@fmp/contract/match-detail';
 import { backendForFile } from '@fmp/dev/testing/backend-for-file';
 import { createClient } from '@fmp/dev/testing/client';
 import { startTestServer } from '@fmp/dev/testing/test-server';
+import { POLL_OPTIONS } from '@fmp/dev/testing/wait-until';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { API_FOOTBALL } from '../../adapters/api-football/source.ts';
 import { startWorker } from '../../worker/start-worker.ts';
@@ -39,6 +41,19 @@ test('latency is recorded by route pattern', async () => {
     'http_request_duration_seconds_count{method="GET",route="/matches/:id",status="401"} 2',
     'http_request_duration_seconds_count{method="GET",route="unknown",status="404"} 1',
   ]);
+});
+
+test('an aborted upload is not recorded as a server error', async () => {
+  const server = await startTestServer(api);
+  const headers = 'Host: test\r\nContent-Type: application/json\r\nContent-Length: 100';
+
+  connect(server.port, '127.0.0.1')
+    .end(`POST /auth/refresh HTTP/1.1\r\n${headers}\r\n\r\n{`)
+    .resume();
+
+  await expect
+    .poll(() => fetchMetrics(server), POLL_OPTIONS)
+    .toMatch(/route="\/auth\/refresh",status="4\d\d"/);
 });
 
 test("the feed's age and quota are unknown until it has answered", async () => {
