@@ -9,6 +9,7 @@ import { Prompt } from './Prompt';
 import { IconButton, Tap } from './Tap';
 import { Text } from './Text';
 import { SMALL_RADIUS, TOUCH, usePalette } from './theme';
+import { useVoiceOverChangeAnnouncement } from './use-voice-over-announcement';
 
 /** Seven days share one row. */
 const MAX_DAY_FONT_SCALE = 1.6;
@@ -88,6 +89,8 @@ export function Calendar({
   const weeks = weeksOf(month, useLocale() === 'pt');
   const isAllowed = (day: string): boolean => day >= min && day <= max;
   const move = (by: DurationLike) => (): void => setMonth(month.plus(by));
+  const monthLabel = format.date(month.toMillis(), { month: 'long', year: 'numeric' });
+  useVoiceOverChangeAnnouncement(monthLabel);
 
   function choose(day: string): void {
     onClose();
@@ -114,7 +117,7 @@ export function Calendar({
           onPress={move({ months: -1 })}
         />
         <Text variant="strong" align="center" aria-live="polite" style={layout.fill}>
-          {format.date(month.toMillis(), { month: 'long', year: 'numeric' })}
+          {monthLabel}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -8,6 +8,7 @@ import { Card } from '../../../ui/Card';
 import { layout } from '../../../ui/layout';
 import { IconButton } from '../../../ui/Tap';
 import { Text } from '../../../ui/Text';
+import { useVoiceOverChangeAnnouncement } from '../../../ui/use-voice-over-announcement';
 import { isHandicap, useMarketWords } from '../../markets/use-market-words';
 import { ChanceRows } from './ChanceRows';
 import { Comparison } from './Comparison';
@@ -37,6 +38,8 @@ export function MarketCard({
   const shown = useMemo(() => first.slice(step, end), [first, step, end]);
   const rows = useMemo(() => chanceRows(shown, words, format), [shown, words, format]);
   const line = words.line(market, first[step]?.line ?? 0);
+  const handicapLabel = `${analysis.homeName} ${line}`;
+  useVoiceOverChangeAnnouncement(handicapLabel);
 
   function aside(): string | undefined {
     if (market === 'resultAndTotal') return t('result.goalLine', { line });
@@ -57,7 +60,7 @@ export function MarketCard({
             onPress={() => setStep(step - 1)}
           />
           <Text variant="strong" tone="home" align="center" aria-live="polite" style={layout.fill}>
-            {analysis.homeName} {line}
+            {handicapLabel}
           </Text>
           <IconButton
             icon="plus-circle-outline"
