@@ -6,7 +6,7 @@ import { useFormat } from '../i18n/format';
 import { ShareBars } from './chart/ShareBars';
 import { layout } from './layout';
 import { Text } from './Text';
-import { useStackedLayout } from './use-stacked-layout';
+import { useNarrowLayout, useStackedLayout } from './use-stacked-layout';
 
 const TONES = ['home', 'draw', 'away'] as const;
 const ALIGNMENT = [undefined, 'center', 'right'] as const;
@@ -22,6 +22,7 @@ export function ResultSplit({ chances, home, away }: Props): ReactElement {
   const { t } = useTranslation();
   const percents = useFormat().percents(chances);
   const isStacked = useStackedLayout();
+  const isNarrow = useNarrowLayout();
   const names = [home, t('draw'), away];
   const bars = useMemo(() => [chances], [chances]);
 
@@ -40,6 +41,7 @@ export function ResultSplit({ chances, home, away }: Props): ReactElement {
                 maxFontSizeMultiplier={1.2}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={isNarrow && !isStacked && styles.smallFigure}
               >
                 {percents[index]}
               </Text>
@@ -61,4 +63,7 @@ export function ResultSplit({ chances, home, away }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row' },
+  smallFigure: { fontSize: 26 },
+});

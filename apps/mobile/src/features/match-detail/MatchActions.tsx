@@ -29,4 +29,7 @@ export function MatchActions({ match }: { match: Match }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ actions: { columnGap: 0 } });
+const styles = StyleSheet.create({
+  // The row extends into the gutters, so that its four labels fit 320 px in every language.
+  actions: { columnGap: 0, marginHorizontal: -8 },
+});

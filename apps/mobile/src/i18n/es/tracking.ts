@@ -6,7 +6,7 @@ export const tracking: Catalogue['tracking'] = {
     long: 'Seguir {{home}} contra {{away}}',
   },
   untrack: {
-    short: 'Dejar de seguir',
+    short: 'No seguir',
     long: 'Dejar de seguir {{home}} contra {{away}}',
   },
   clearFinished: 'Quitar finalizados',

@@ -10,7 +10,7 @@ import { layout } from '../../../ui/layout';
 import { IconButton, Tap } from '../../../ui/Tap';
 import { Text } from '../../../ui/Text';
 import { TOUCH, usePalette } from '../../../ui/theme';
-import { useStackedLayout } from '../../../ui/use-stacked-layout';
+import { useNarrowLayout } from '../../../ui/use-stacked-layout';
 import { FieldError, FormField } from './FormField';
 import { type FormValues, TypedGoals } from './form';
 import { nextResult } from './next-result';
@@ -76,7 +76,7 @@ function ResultChip({ name }: Pick<Props, 'name'>): ReactElement {
 export function MatchRowFields({ name, team, number, stored, onRemove }: Props): ReactElement {
   const { t } = useTranslation('analysis');
   const column = useGoalColumn();
-  const isStacked = useStackedLayout();
+  const isStacked = useNarrowLayout();
   const { control, getFieldState } = useFormContext<FormValues>();
   const { invalid } = getFieldState(name, useFormState({ control, name }));
   const match = stored

@@ -49,7 +49,7 @@ function AlignedRows({ rows }: { rows: ChanceRow[] }): ReactElement {
         {rows.map(({ label, percent }) => (
           <View
             key={label}
-            style={[layout.row, { minHeight }]}
+            style={[layout.row, styles.row, { minHeight }]}
             onLayout={({ nativeEvent }) =>
               setMinHeight((tallest) => Math.max(tallest, Math.floor(nativeEvent.layout.height)))
             }
@@ -85,6 +85,7 @@ export function ChanceRows({ rows }: { rows: ChanceRow[] }): ReactNode {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: GAP },
+  row: { paddingVertical: 3 },
   bars: { flex: 1, minWidth: 48 },
   opposites: { justifyContent: 'space-around' },
 });
