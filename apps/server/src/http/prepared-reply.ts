@@ -8,8 +8,6 @@ const MIN_BYTES_TO_COMPRESS = 8192;
 
 /** A polled endpoint's answer. Keep one, and it is serialised and compressed once for everybody. */
 export class PreparedReply<Value> {
-  /** Only a type, which ties a reply to its endpoint. The value itself is not retained. */
-  declare readonly valueType?: Value;
   readonly #json: Buffer;
   readonly #etag: string;
   #compressed?: Promise<Buffer>;
@@ -17,6 +15,11 @@ export class PreparedReply<Value> {
   constructor(value: Value) {
     this.#json = Buffer.from(JSON.stringify(value));
     this.#etag = `W/"${hash('sha1', this.#json, 'base64url')}"`;
+  }
+
+  /** Returns a copy of the value. Only its JSON is retained, to save memory. */
+  parseValue(): Value {
+    return JSON.parse(this.#json.toString());
   }
 
   async send(request: Request, response: Response): Promise<void> {

@@ -24,14 +24,24 @@ const queryUserAccess = definePreparedQuery((q) =>
   ),
 );
 
-async function readUserAccess(db: Database, userIds: string[]): Promise<Map<string, UserAccess>> {
+/** Each user's `UserAccess` as JSON, which takes under half the memory of the objects. */
+async function readAccessJson(db: Database, userIds: string[]): Promise<Map<string, string>> {
   const rows = await queryUserAccess(db, { userIds });
   return new Map(
-    rows.map(({ id, timeZone, sessions, entitlements }) => [
-      id,
-      { timeZone, sessionIds: sessions.map((session) => session.id), entitlements },
-    ]),
+    rows.map(({ id, timeZone, sessions, entitlements }) => {
+      const sessionIds = sessions.map((session) => session.id);
+      return [id, JSON.stringify({ timeZone, sessionIds, entitlements } satisfies UserAccess)];
+    }),
   );
+}
+
+function parseAccess(json: string): UserAccess {
+  const access: UserAccess = JSON.parse(json);
+  access.entitlements = access.entitlements.map((grant) => ({
+    ...grant,
+    expiresAt: new Date(grant.expiresAt),
+  }));
+  return access;
 }
 
 /**
@@ -44,10 +54,10 @@ export function createCallerResolver(
 ): (authorization?: string) => Promise<Caller | null> {
   // Digests take a fraction of the memory of the tokens or their claims.
   const verifiedDigests = new LRUCache<string, true>({ max: MAX_CACHED_USERS });
-  const getUserAccess = createBatchCache(
+  const getAccessJson = createBatchCache(
     changes,
     { max: MAX_CACHED_USERS, keyedBy: 'user' },
-    (userIds) => readUserAccess(db, userIds),
+    (userIds) => readAccessJson(db, userIds),
   );
 
   async function verifyHeader(authorization: string): Promise<Claims | null> {
@@ -67,8 +77,10 @@ export function createCallerResolver(
     if (!claims || claims.expiresAt <= now.getTime()) return null;
 
     const { userId, sessionId } = claims;
-    const access = await getUserAccess(userId);
-    if (!access?.sessionIds.includes(sessionId)) return null;
-    return { userId, timeZone: access.timeZone, plan: currentPlan(access.entitlements, now).id };
+    const accessJson = await getAccessJson(userId);
+    if (!accessJson) return null;
+    const { timeZone, sessionIds, entitlements } = parseAccess(accessJson);
+    if (!sessionIds.includes(sessionId)) return null;
+    return { userId, timeZone, plan: currentPlan(entitlements, now).id };
   };
 }

@@ -15,8 +15,7 @@ import { readPublicDetails } from './public-details.ts';
 const MAX_CACHED_MATCHES = 2000;
 
 interface CacheEntry {
-  detail: MatchDetail;
-  /** `detail`, serialised. */
+  /** For users without an analysis. */
   reply: PreparedReply<MatchDetail>;
   preMatch?: PreMatch;
   /** Computed on first use, because it takes one model run per minute played. */
@@ -31,14 +30,14 @@ async function loadEntries(q: Queries, matchIds: string[]): Promise<Map<string, 
   return new Map(
     details.map((detail) => {
       const { id } = detail.match;
-      return [id, { detail, reply: new PreparedReply(detail), preMatch: preMatches.get(id) }];
+      return [id, { reply: new PreparedReply(detail), preMatch: preMatches.get(id) }];
     }),
   );
 }
 
-function getChances(entry: CacheEntry): LiveChances | null {
+function getChances(entry: CacheEntry, detail: MatchDetail): LiveChances | null {
   if (!entry.preMatch) return null;
-  entry.chances ??= chancesOf(entry.detail, expectedGoals(entry.preMatch));
+  entry.chances ??= chancesOf(detail, expectedGoals(entry.preMatch));
   return entry.chances;
 }
 
@@ -64,7 +63,8 @@ export function createDetailReader(
       getAnalysisId({ matchId, userId }),
     ]);
     if (!analysisId && !staleSince) return entry.reply;
-    const chances = analysisId ? getChances(entry) : null;
-    return new PreparedReply({ ...entry.detail, analysisId, chances, staleSince });
+    const detail = entry.reply.parseValue();
+    const chances = analysisId ? getChances(entry, detail) : null;
+    return new PreparedReply({ ...detail, analysisId, chances, staleSince });
   };
 }
