@@ -6,8 +6,9 @@ import { importFiles } from './import-files.ts';
 import { findUnlinked } from './links/unlinked.ts';
 import { distinctMatches } from './rules/distinct-matches.ts';
 
-const { db } = await databaseWithoutFootball();
-const { League, Match, Team } = db.orm.public;
+// A skipped file runs no hooks, so nothing would drop its database.
+const { db } = hasSharedData ? await databaseWithoutFootball() : {};
+const { League, Match, Team } = db?.orm.public ?? {};
 
 describe.skipIf(!hasSharedData)('real files', () => {
   test.each([

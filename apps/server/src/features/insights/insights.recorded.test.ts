@@ -13,7 +13,8 @@ const FILES = ['E0-2122', 'E0-2223', 'E0-2324', 'T1-2122', 'T1-2223', 'T1-2324']
 );
 const CHECK_EVERY = 5;
 
-const api = await backendForFile();
+// A skipped file runs no hooks, so nothing would drop its database.
+const api = hasSharedData ? await backendForFile() : {};
 
 const readCsv = (path) =>
   Papa.parse(readFileSync(path, 'utf8'), { header: true, skipEmptyLines: true }).data;

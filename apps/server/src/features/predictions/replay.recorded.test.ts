@@ -7,7 +7,8 @@ import { forecastFrom, scoreForecasts } from '../backtest/backtest.ts';
 import { readHistory } from '../backtest/history.ts';
 import { saveMatches } from '../ingest/store/save-matches.ts';
 
-const api = await backendForFile();
+// A skipped file runs no hooks, so nothing would drop its database.
+const api = hasSharedData ? await backendForFile() : {};
 
 const SOURCE = { name: 'replay', kind: 'file', sample: false };
 const SEASON = { from: '2023-07-01', to: '2024-06-30' };
